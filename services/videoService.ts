@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+export type VideoViewProps = {
+  url: string;
+  isMuted: boolean;
+  isPaused: boolean;
+  onProgress: (positionSeconds: number) => void;
+  onEnd: () => void;
+  onError: () => void;
+};
+
+export type VideoService = {
+  /** Fills its parent and plays `url` once, without controls or seeking. */
+  VideoView: ComponentType<VideoViewProps>;
+};
