@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import { typography, type ColorName, type TextVariant } from '@/theme';
+
+type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+  /** Gives every digit the same width, for amounts and clocks. */
+  isTabular?: boolean;
+};
+
+const MAX_FONT_SCALE = 2;
+
+export default function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

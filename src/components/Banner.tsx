@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTheme } from '@/hooks/useTheme';
+import { radii, spacing, tones, type Tone } from '@/theme';
+
+import AppText from './AppText';
+import Icon, { type IconName } from './Icon';
+
+type BannerProps = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Actions below the message. */
+  children?: ReactNode;
+};
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle',
+  primary: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+/** An inline message. A `danger` banner is also announced to screen readers. */
+export default function Banner({
+  message,
+  title,
+  tone = 'primary',
+  icon = TONE_ICONS[tone],
+  children,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} size={24} color={foreground} />
+      <View style={styles.content}>
+        {title !== undefined && (
+          <AppText variant="bodyBold" color={foreground}>
+            {title}
+          </AppText>
+        )}
+        <AppText>{message}</AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: 10, padding: spacing.md, borderRadius: radii.field },
+  content: { flex: 1, gap: spacing.xs },
+});

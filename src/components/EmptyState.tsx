@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '@/theme';
+
+import AppText from './AppText';
+import type { ArtworkName } from './Artwork';
+import ArtworkTile from './ArtworkTile';
+
+export type EmptyStateProps = {
+  artwork?: ArtworkName;
+  title: string;
+  message?: string;
+  /** The next step, usually a `Button`. */
+  children?: ReactNode;
+};
+
+export default function EmptyState({
+  artwork = 'empty',
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <ArtworkTile name={artwork} size={124} style={styles.artwork} />
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      )}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  artwork: { marginBottom: spacing.sm, borderRadius: radii.round },
+  actions: { width: '100%', maxWidth: 320, gap: spacing.md, marginTop: spacing.md },
+});

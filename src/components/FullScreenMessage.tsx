@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/hooks/useTheme';
+
+import EmptyState, { type EmptyStateProps } from './EmptyState';
+import TownArtwork from './TownArtwork';
+
+/** A message that replaces the whole app. It needs no navigator around it. */
+export default function FullScreenMessage(props: EmptyStateProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ScrollView
+      aria-modal
+      bounces={false}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
+      contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
+    >
+      <EmptyState {...props} />
+      <TownArtwork />
+      <View style={{ height: insets.bottom, backgroundColor: colors.header }} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

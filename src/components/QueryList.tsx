@@ -1,0 +1,124 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useTheme } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { spacing } from '@/theme';
+import { getErrorMessage } from '@/utils/getErrorMessage';
+
+import Banner from './Banner';
+import Button from './Button';
+import QueryView, { type QueryState } from './QueryView';
+
+/** The fields that only a `useInfiniteQuery` result has. */
+type Paging = {
+  hasNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => Promise<unknown>;
+};
+
+type QueryListProps<Item> = Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'testID'
+> & {
+  query: QueryState<unknown> & Partial<Paging>;
+  /** The items of every loaded page. */
+  items: Item[];
+  emptyState: ReactElement;
+  /** Scrolls with the items. */
+  header?: ReactElement;
+  /** False for items that join into one card. */
+  hasItemGap?: boolean;
+};
+
+function ItemGap(): ReactElement {
+  return <View style={styles.itemGap} />;
+}
+
+/** A virtualised list with its loading, error and empty states, pull to refresh and paging. */
+export default function QueryList<Item>({
+  query,
+  items,
+  emptyState,
+  header,
+  hasItemGap = true,
+  ...listProps
+}: QueryListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const refreshControl = useRefreshControl(query.refetch);
+  const contentStyle = { padding: spacing.md, paddingBottom: useBottomInset() };
+
+  if (items.length === 0) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.stateContent, contentStyle]}
+      >
+        {header}
+        <QueryView query={query}>{() => emptyState}</QueryView>
+      </ScrollView>
+    );
+  }
+
+  const loadNextPage = () => void query.fetchNextPage?.();
+  const handleEndReached = () => {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) loadNextPage();
+  };
+
+  const listHeader = (
+    <View style={styles.header}>
+      {header}
+      {query.error && !query.isFetchNextPageError && (
+        <Banner
+          tone="warning"
+          title={t('common.refreshFailed')}
+          message={getErrorMessage(query.error)}
+        />
+      )}
+    </View>
+  );
+
+  const listFooter = query.hasNextPage ? (
+    <View style={styles.footer}>
+      {query.isFetchNextPageError && (
+        <Banner tone="danger" message={getErrorMessage(query.error)} />
+      )}
+      {query.isFetching ? (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+      ) : (
+        <Button label={t('common.loadMore')} variant="outline" onPress={loadNextPage} />
+      )}
+    </View>
+  ) : null;
+
+  return (
+    <FlashList
+      data={items}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // Otherwise a refresh would leave new items hidden above the first visible one.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={listHeader}
+      ListHeaderComponentStyle={(header ?? query.error) ? styles.headerMargin : undefined}
+      ListFooterComponent={listFooter}
+      ItemSeparatorComponent={hasItemGap ? ItemGap : undefined}
+      onEndReached={handleEndReached}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stateContent: { flexGrow: 1, gap: spacing.md },
+  header: { gap: spacing.md },
+  headerMargin: { paddingBottom: spacing.sm },
+  itemGap: { height: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.lg },
+});

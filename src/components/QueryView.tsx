@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '@/hooks/useTranslation';
+import { spacing } from '@/theme';
+import { getErrorMessage } from '@/utils/getErrorMessage';
+
+import Banner from './Banner';
+import ErrorState from './ErrorState';
+import SkeletonList from './SkeletonList';
+
+/** The part of a TanStack Query result that decides which state shows. */
+export type QueryState<Data> = {
+  data: Data | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+};
+
+type QueryViewProps<Data> = {
+  query: QueryState<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Shows a query's skeleton, error or data. Data that could not be refreshed stays, with a warning. */
+export default function QueryView<Data>({
+  query,
+  skeleton = <SkeletonList />,
+  children,
+}: QueryViewProps<Data>): ReactElement {
+  const { t } = useTranslation();
+
+  if (query.data !== undefined) {
+    return (
+      <>
+        {query.error && (
+          <Banner
+            tone="warning"
+            title={t('common.refreshFailed')}
+            message={getErrorMessage(query.error)}
+          />
+        )}
+        {children(query.data)}
+      </>
+    );
+  }
+
+  if (query.error) {
+    return (
+      <ErrorState
+        message={getErrorMessage(query.error)}
+        isRetrying={query.isFetching}
+        onRetry={query.refetch}
+      />
+    );
+  }
+
+  return (
+    <View accessible aria-busy aria-label={t('common.loading')} style={styles.skeleton}>
+      {skeleton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+});
