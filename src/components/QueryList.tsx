@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
-import { getErrorMessage } from '@/utils/getErrorMessage';
 
 import Banner from './Banner';
 import Button from './Button';
@@ -48,6 +48,7 @@ export default function QueryList<Item>({
   ...listProps
 }: QueryListProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(query.refetch);
   const contentStyle = { padding: spacing.md, paddingBottom: useBottomInset() };

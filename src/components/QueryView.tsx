@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
-import { getErrorMessage } from '@/utils/getErrorMessage';
 
 import Banner from './Banner';
 import ErrorState from './ErrorState';
@@ -30,6 +30,7 @@ export default function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
 
   if (query.data !== undefined) {
     return (
