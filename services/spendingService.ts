@@ -25,7 +25,7 @@ export type SpendingOutcome<Name extends SpendingName> =
   /** `pendingRequest` may have committed. No other spending starts until it is resolved. */
   | { status: 'unknown'; pendingRequest: PendingRequest };
 
-type Member = {
+export type Member = {
   uid: string;
   callApi: <Name extends SpendingName | 'resolvePendingRequest'>(
     name: Name,
@@ -43,7 +43,7 @@ async function settleRequest<Name extends SpendingName>(
 }
 
 /** Asks the server what became of `pendingRequest`. No error clears it, not even a 4xx. */
-export async function resolveSpending<Name extends SpendingName>(
+async function resolveSpending<Name extends SpendingName>(
   { uid, callApi }: Member,
   pendingRequest: PendingRequest & { name: Name },
 ): Promise<SpendingOutcome<Name>> {
@@ -57,6 +57,14 @@ export async function resolveSpending<Name extends SpendingName>(
   } catch {
     return { status: 'unknown', pendingRequest };
   }
+}
+
+/** Resolves the member's saved request. Null if there is none. Never rejects. */
+export async function resolveSavedSpending(
+  member: Member,
+): Promise<SpendingOutcome<SpendingName> | null> {
+  const savedRequest = await loadPendingRequest(member.uid).catch(console.error);
+  return savedRequest ? resolveSpending(member, savedRequest) : null;
 }
 
 /** Sends a spending request at most once, and only after its idempotency key is saved. Never rejects. */
