@@ -1,3 +1,15 @@
 import type { ReactElement } from 'react';
 
-export const authRoutes: ReactElement = <></>;
+import { RootStack } from '@/navigation/RootStack';
+
+import ForgotPasswordScreen from './ForgotPasswordScreen';
+import SignInScreen from './SignInScreen';
+import SignUpScreen from './SignUpScreen';
+
+export const authRoutes: ReactElement = (
+  <>
+    <RootStack.Screen name="SignIn" component={SignInScreen} />
+    <RootStack.Screen name="SignUp" component={SignUpScreen} />
+    <RootStack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+  </>
+);

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import Banner from '@/components/Banner';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { RefusedError } from '@services/apiClient';
+import { getAuthErrorReason } from '@services/authErrors';
+
+import FrozenAccountContact from './FrozenAccountContact';
+import RefusalBanner from './RefusalBanner';
+
+type AuthErrorBannerProps = { error: Error };
+
+export default function AuthErrorBanner({ error }: AuthErrorBannerProps): ReactElement {
+  const getErrorMessage = useErrorMessage();
+  if (error instanceof RefusedError) return <RefusalBanner refusal={error.details} />;
+
+  return (
+    <Banner tone="danger" message={getErrorMessage(error)}>
+      {getAuthErrorReason(error) === 'accountDisabled' && <FrozenAccountContact />}
+    </Banner>
+  );
+}

@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import Button from '@/components/Button';
+import FormTextField from '@/components/FormTextField';
+import Screen from '@/components/Screen';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useSession } from '@/hooks/useSession';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { RootScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
+import { emailSchema } from '@contract/textInput';
+import { signInWithPassword } from '@services/authService';
+
+import AuthErrorBanner from './AuthErrorBanner';
+import EmailField from './EmailField';
+import RefusalBanner from './RefusalBanner';
+import SignInHero from './SignInHero';
+import { useSessionStart } from './useSessionStart';
+
+// The length rule applies where a password is chosen. Here only Auth can judge it.
+const signInSchema = z.object({ email: emailSchema, password: z.string().min(1) });
+
+export default function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const session = useSession();
+  const signIn = useSessionStart(signInWithPassword);
+  const { control, handleSubmit, getValues, setFocus } = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+
+  const signOutRefusal = session.status === 'signedOut' && signIn.isIdle ? session.refusal : null;
+
+  const handleSignIn = handleSubmit((credentials) => {
+    if (!signIn.isPending) signIn.mutate(credentials);
+  });
+
+  return (
+    <Screen hasLightStatusBar contentStyle={styles.content}>
+      <SignInHero isCompact={isShortScreen || Boolean(signOutRefusal ?? signIn.error)} />
+      <View style={styles.form}>
+        {signOutRefusal && <RefusalBanner refusal={signOutRefusal} />}
+        <EmailField
+          control={control}
+          name="email"
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <FormTextField
+          control={control}
+          name="password"
+          label={t('auth.password')}
+          invalidMessage={t('auth.signIn.passwordMissing')}
+          icon="lock-closed-outline"
+          isPassword
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={() => handleSignIn()}
+        />
+        {signIn.error && <AuthErrorBanner error={signIn.error} />}
+        <Button
+          label={t('auth.signIn.submit')}
+          isBusy={signIn.isPending}
+          style={styles.submit}
+          onPress={handleSignIn}
+        />
+        <Button
+          label={t('auth.signIn.signUp')}
+          variant="outline"
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          label={t('auth.signIn.forgotPassword')}
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 20, paddingTop: 0, paddingHorizontal: 0 },
+  form: { gap: spacing.md, paddingHorizontal: 20 },
+  submit: { marginTop: spacing.sm },
+});

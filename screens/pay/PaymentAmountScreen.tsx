@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import Button from '@/components/Button';
+import EmptyState from '@/components/EmptyState';
+import QueryView from '@/components/QueryView';
+import Screen from '@/components/Screen';
+import Skeleton from '@/components/Skeleton';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useWallet } from '@/hooks/useWallet';
+import type { RootScreenProps } from '@/navigation/routes';
+import { radii } from '@/theme';
+import { qrTokenSchema } from '@contract/payments';
+import { getRefusalMessage } from '@contract/refusals';
+import { RefusedError } from '@services/apiClient';
+
+import PaymentForm from './PaymentForm';
+
+const skeleton = (
+  <>
+    <Skeleton height={84} borderRadius={radii.card} />
+    <Skeleton height={220} borderRadius={radii.card} />
+  </>
+);
+
+export default function PaymentAmountScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PaymentAmount'>): ReactElement {
+  const { t, locale } = useTranslation();
+  const wallet = useWallet();
+  const { qrToken } = route.params;
+  // A link can carry any text.
+  const isWellFormed = qrTokenSchema.safeParse(qrToken).success;
+  const lookup = useApiQuery('getShopByQrToken', { qrToken }, { enabled: isWellFormed });
+
+  const isUnknownShop =
+    lookup.error instanceof RefusedError && lookup.error.details.reason === 'not_member_shop';
+
+  if (!isWellFormed || isUnknownShop) {
+    return (
+      <Screen title={t('pay.scan.title')}>
+        <EmptyState
+          artwork="search"
+          title={getRefusalMessage('not_member_shop', locale)}
+          message={t('pay.amount.unknownShopAdvice')}
+        >
+          <Button label={t('pay.amount.tryAnotherCode')} onPress={navigation.goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  if (!lookup.data || !wallet) {
+    return (
+      <Screen title={t('pay.amount.title')}>
+        <QueryView query={lookup} skeleton={skeleton}>
+          {() => skeleton}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  return (
+    <PaymentForm
+      // A link to another shop must not inherit the amount.
+      key={qrToken}
+      shop={lookup.data.shop}
+      qrToken={qrToken}
+      balance={wallet.points}
+      onRefused={lookup.refetch}
+    />
+  );
+}
