@@ -50,10 +50,12 @@ export default function SignUpScreen(): ReactElement {
         name="password"
         label={t('auth.password')}
         hint={t('auth.signUp.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-        invalidMessage={t('auth.signUp.passwordInvalid', { min: MIN_PASSWORD_LENGTH })}
+        invalidMessage={t('auth.signUp.passwordInvalid', {
+          min: MIN_PASSWORD_LENGTH,
+          max: String(passwordSchema.maxLength),
+        })}
         icon="lock-closed-outline"
         isPassword
-        maxLength={passwordSchema.maxLength ?? undefined}
         autoComplete="new-password"
         passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
         returnKeyType="go"
