@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { addresses } from './addresses';
+import { requestJson, type TokenHolder } from './http';
+
+export type Login = { email: string; password: string };
+
+export type PasswordSignIn = Login & TokenHolder & { uid: string };
+
+function callAuth(method: string, body: object): Promise<unknown> {
+  const url = `${addresses.auth}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=demo`;
+  return requestJson(url, { method: 'POST', body: { ...body, returnSecureToken: true } });
+}
+
+async function submitLogin(method: string, { email, password }: Login): Promise<PasswordSignIn> {
+  const { idToken, localId } = z
+    .object({ idToken: z.string(), localId: z.string() })
+    .parse(await callAuth(method, { email, password }));
+  return { email, password, idToken, uid: localId };
+}
+
+export function signUp(login: Login): Promise<PasswordSignIn> {
+  return submitLogin('signUp', login);
+}
+
+export function signInWithPassword(login: Login): Promise<PasswordSignIn> {
+  return submitLogin('signInWithPassword', login);
+}
+
+export async function signInWithCustomToken(token: string): Promise<TokenHolder> {
+  return z
+    .object({ idToken: z.string() })
+    .parse(await callAuth('signInWithCustomToken', { token }));
+}

@@ -1,0 +1,3 @@
+import type { DemoTown } from './demoTown';
+
+export async function seedExchange(_town: DemoTown): Promise<void> {}

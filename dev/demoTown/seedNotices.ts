@@ -1,0 +1,3 @@
+import type { DemoTown } from './demoTown';
+
+export async function seedNotices(_town: DemoTown): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { DemoTown } from './demoTown';
+
+export async function seedQuests(_town: DemoTown): Promise<void> {}

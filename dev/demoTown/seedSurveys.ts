@@ -1,0 +1,3 @@
+import type { DemoTown } from './demoTown';
+
+export async function seedSurveys(_town: DemoTown): Promise<void> {}

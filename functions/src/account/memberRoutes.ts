@@ -1,0 +1,3 @@
+import type { AdminRoute } from '../admin/adminRoute';
+
+export const memberRoutes: AdminRoute[] = [];

@@ -1,0 +1,81 @@
+import { pipeline } from 'node:stream/promises';
+
+import type { Locale } from '@contract/primitives';
+import express, { type Express, type NextFunction, type Request, type Response } from 'express';
+import * as logger from 'firebase-functions/logger';
+
+import type { Dependencies } from '../core/dependencies';
+import { getRefusalText, Refusal, toHttpsError } from '../core/refusal';
+import { RawResponse, type AdminRoute } from './adminRoute';
+import { adminRoutes } from './adminRoutes';
+import { authenticateOperator } from './authenticateOperator';
+import { createDocumentationRouter } from './documentationRouter';
+
+function getLocale(request: Request): Locale {
+  return request.acceptsLanguages('ja', 'en') === 'en' ? 'en' : 'ja';
+}
+
+/** Cloud Functions has already read the body, and keeps its bytes in `rawBody`. */
+function getRawBody(request: Request): Buffer {
+  return 'rawBody' in request && Buffer.isBuffer(request.rawBody) ? request.rawBody : Buffer.of();
+}
+
+async function serveRoute(
+  route: AdminRoute,
+  dependencies: Dependencies,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  const context = {
+    ...dependencies,
+    operator: await authenticateOperator(request.get('Authorization'), route.roles),
+    action: `${route.method.toUpperCase()} ${route.path}`,
+    locale: getLocale(request),
+    now: dependencies.clock.getNow(),
+  };
+  const { params, query, headers, body } = request;
+  const file = getRawBody(request);
+  const result = await route.run(context, { params, query, headers, body, file });
+
+  response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+  if (!(result instanceof RawResponse)) {
+    response.status(route.status ?? 200).json(result);
+    return;
+  }
+  response.status(result.status).set(result.headers);
+  if (typeof result.body === 'string') response.send(result.body);
+  else await pipeline(result.body, response);
+}
+
+function sendError(error: unknown, request: Request, response: Response, next: NextFunction): void {
+  if (response.headersSent) return next(error);
+
+  // Express throws a URIError for a path parameter with a malformed escape.
+  const refusal = error instanceof URIError ? new Refusal('route_not_found', error.message) : error;
+  if (!(refusal instanceof Refusal)) {
+    logger.error(`${request.method} ${request.route?.path} failed`, error);
+    response.status(500).json({ reason: 'internal', message: 'Try again later', field: null });
+    return;
+  }
+  const locale = getLocale(request);
+  response.status(toHttpsError(refusal, locale).httpErrorCode.status).json({
+    reason: refusal.reason,
+    message: getRefusalText(refusal, locale),
+    field: refusal.values.field ?? null,
+  });
+}
+
+export function createAdminApp(dependencies: Dependencies): Express {
+  const app = express().disable('x-powered-by').disable('etag');
+  app.use(createDocumentationRouter(adminRoutes, dependencies));
+  for (const route of adminRoutes) {
+    app[route.method](route.path, (request, response) =>
+      serveRoute(route, dependencies, request, response),
+    );
+  }
+  app.use((request) => {
+    throw new Refusal('route_not_found', `No route matches ${request.method} ${request.path}`);
+  });
+  app.use(sendError);
+  return app;
+}

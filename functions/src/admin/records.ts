@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import { Refusal } from '../core/refusal';
+import { markCatalogChanged } from '../database/catalogCache';
+import type { ContentRecord } from '../database/contentRecord';
+import type { Collection, Writer } from '../database/firestore';
+import type { AdminContext } from './adminRoute';
+import { writeAuditEntry } from './auditLog';
+
+/** `field` is the request field that held `id`. */
+export function requireRecord<Data>(record: Data | undefined, field: string, id: string): Data {
+  if (record !== undefined) return record;
+  throw new Refusal('record_not_found', `No record has ${field}=${id}`, { field, id });
+}
+
+export function requireActiveRecord<Data extends ContentRecord>(
+  record: Data | undefined,
+  field: string,
+  id: string,
+): Data {
+  const existingRecord = requireRecord(record, field, id);
+  if (existingRecord.active) return existingRecord;
+  throw new Refusal('record_inactive', `The record with ${field}=${id} is inactive`, { field, id });
+}
+
+export function createRecordFields(now: Date): ContentRecord {
+  const createdAt = now.toISOString();
+  return { id: randomUUID(), active: true, createdAt, updatedAt: createdAt };
+}
+
+/** Saves `record`, audits `changes`, and invalidates the members' cache of the collection. */
+export function saveRecord<Data extends ContentRecord>(
+  writer: Writer,
+  context: AdminContext,
+  collection: Collection<Data>,
+  record: Data,
+  changes: Record<string, unknown>,
+): void {
+  writer.set(collection.doc(record.id), record);
+  markCatalogChanged(writer, collection);
+  writeAuditEntry(writer, context, { targetId: record.id, details: changes });
+}

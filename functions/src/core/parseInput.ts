@@ -1,0 +1,24 @@
+import type { Locale } from '@contract/primitives';
+import { z } from 'zod';
+
+import type { Refusal } from './refusal';
+
+const issueTranslators = { ja: z.locales.ja().localeError, en: z.locales.en().localeError };
+
+export type InputProblem = { field: string; problem: string };
+
+/** Validates `input`, and throws the refusal that `createRefusal` builds from the first problem. */
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+  locale: Locale,
+  createRefusal: (problem: InputProblem) => Refusal,
+): Output {
+  const result = schema.safeParse(input, { error: issueTranslators[locale] });
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  const unknownKeys = issue?.code === 'unrecognized_keys' ? issue.keys.slice(0, 1) : [];
+  const field = [...(issue?.path ?? []), ...unknownKeys].join('.');
+  throw createRefusal({ field, problem: issue?.message ?? '' });
+}

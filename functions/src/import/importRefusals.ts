@@ -1,0 +1,3 @@
+import type { RefusalDefinitions } from '@contract/definitions';
+
+export const importRefusals = {} satisfies RefusalDefinitions;
