@@ -1,3 +1,9 @@
 import type { ReactElement } from 'react';
 
-export const shopRoutes: ReactElement = <></>;
+import { RootStack } from '@/navigation/RootStack';
+
+import ShopDetailScreen from './ShopDetailScreen';
+
+export const shopRoutes: ReactElement = (
+  <RootStack.Screen name="ShopDetail" component={ShopDetailScreen} />
+);

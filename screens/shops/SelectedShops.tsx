@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { shadows, spacing } from '@/theme';
+import type { Shop } from '@contract/shops';
+
+import ShopCard from './ShopCard';
+
+type SelectedShopsProps = { shops: Shop[] };
+
+/** The cards of a tapped pin, over the bottom of the map. Shops in one building scroll sideways. */
+export default function SelectedShops({ shops }: SelectedShopsProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const paddingBottom = useBottomInset();
+  // With several shops, the edge of the next card shows.
+  const cardWidth = width - spacing.md * 2 - (shops.length > 1 ? spacing.xxl : 0);
+
+  return (
+    <FlatList
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      data={shops}
+      keyExtractor={(shop) => shop.id}
+      renderItem={({ item }) => (
+        <ShopCard shop={item} style={[styles.card, { width: cardWidth }]} />
+      )}
+      style={styles.list}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  content: { gap: spacing.sm, padding: spacing.md },
+  card: { boxShadow: shadows.floating },
+});
