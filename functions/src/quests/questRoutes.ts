@@ -1,3 +1,4 @@
 import type { AdminRoute } from '../admin/adminRoute';
+import { spotRoutes } from './spotRoutes';
 
-export const questRoutes: AdminRoute[] = [];
+export const questRoutes: AdminRoute[] = [...spotRoutes];
