@@ -1,0 +1,148 @@
+import type { CallableName } from '@contract/callables';
+import { EMULATOR_HOST } from '@dev/emulatorConfig';
+import type { Device } from '@dev/standIns/device';
+
+type Fault = (send: () => Promise<Response>) => Promise<Response>;
+type FaultOptions = { times?: number };
+
+const FUNCTIONS_STATUSES = {
+  400: 'INVALID_ARGUMENT',
+  401: 'UNAUTHENTICATED',
+  403: 'PERMISSION_DENIED',
+  429: 'RESOURCE_EXHAUSTED',
+  500: 'INTERNAL',
+  503: 'UNAVAILABLE',
+  504: 'DEADLINE_EXCEEDED',
+};
+
+const nodeFetch = globalThis.fetch;
+const connections = new Map<string, typeof fetch>();
+const faults = new Map<string, { fault: Fault; remainingCount: number }>();
+const calls: { name: string; request: unknown }[] = [];
+const requestsInFlight = new Set<Promise<unknown>>();
+
+globalThis.fetch = (url, init) => {
+  const connection = connections.get(new URL(url).hostname);
+  return (connection ?? nodeFetch)(url, init);
+};
+
+function createNetworkError() {
+  return new TypeError('Network request failed');
+}
+
+async function sendToEmulator(url: URL, init?: RequestInit) {
+  url.hostname = EMULATOR_HOST;
+  const request = nodeFetch(url, init).then(
+    async (response) => new Response(await response.text(), response),
+  );
+  requestsInFlight.add(request);
+  return request.finally(() => requestsInFlight.delete(request));
+}
+
+async function sendWithFaults(url: URL, init?: RequestInit) {
+  const name = url.pathname.split('/').at(-1);
+  const body = init?.body?.startsWith('{') ? JSON.parse(init.body) : {};
+  calls.push({ name, request: body.data });
+
+  const send = () => sendToEmulator(url, init);
+  const entry = faults.get(name);
+  if (!entry || entry.remainingCount === 0) return send();
+  entry.remainingCount -= 1;
+  return entry.fault(send);
+}
+
+/**
+ * Gives one run of the app its own host name, which is never resolved. Faults and airplane mode
+ * thus apply to the app alone, and not to the requests with which a test arranges its data.
+ */
+export function openConnection(device: Device) {
+  const host = `app-${connections.size}.localhost`;
+  let close;
+  const closed = new Promise<never>((_resolve, reject) => {
+    close = () => reject(createNetworkError());
+  });
+  let isClosed = false;
+  closed.catch(() => (isClosed = true));
+
+  connections.set(host, async (url, init) => {
+    if (isClosed || !device.store.getState().isOnline) throw createNetworkError();
+    return Promise.race([closed, sendWithFaults(new URL(url), init)]);
+  });
+  return { host, close };
+}
+
+/** Waits for the app's requests that the emulators are handling, and says if there were any. */
+export async function waitForRequests() {
+  const results = await Promise.allSettled(requestsInFlight);
+  return results.length > 0;
+}
+
+export function resetNetwork() {
+  faults.clear();
+  calls.length = 0;
+}
+
+function addFault(name: string, fault: Fault, { times = Infinity }: FaultOptions = {}) {
+  faults.set(name, { fault, remainingCount: times });
+}
+
+function hold(name: string, stage: 'request' | 'response') {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  let finish;
+  const finished = new Promise((resolve) => (finish = resolve));
+  let disconnect;
+  const disconnected = new Promise((resolve) => (disconnect = resolve));
+
+  addFault(
+    name,
+    (send) => {
+      const response =
+        stage === 'request'
+          ? released.then(send)
+          : send().then((heldResponse) => released.then(() => heldResponse));
+      finish(response.then((result) => result.clone().json()));
+      return Promise.race([
+        response,
+        disconnected.then(() => Promise.reject(createNetworkError())),
+      ]);
+    },
+    { times: 1 },
+  );
+  return {
+    /** Resolves with the server's JSON body, `{ result }` or `{ error }`. */
+    release: () => (release(), finished),
+    /** The app sees a network error now; the held request can still be released later. */
+    disconnect: () => disconnect(),
+  };
+}
+
+/**
+ * Faults for the app's calls. Each lasts until `restore`, or for `times` calls. Firebase Auth's
+ * endpoints work as names too, for example `accounts:signInWithPassword`.
+ */
+export const network = {
+  /** The server never sees the request. */
+  dropRequest(name: CallableName, options?: FaultOptions) {
+    addFault(name, () => Promise.reject(createNetworkError()), options);
+  },
+  /** The server handles the request, and the app sees a network error. */
+  dropResponse(name: CallableName, options?: FaultOptions) {
+    addFault(name, (send) => send().then(() => Promise.reject(createNetworkError())), options);
+  },
+  /** Answers in place of the server, without a refusal's details unless they are given. */
+  respondWithStatus(name: CallableName, status: number, options?: FaultOptions & { details? }) {
+    const error = { status: FUNCTIONS_STATUSES[status], message: name, details: options?.details };
+    addFault(name, async () => Response.json({ error }, { status }), options);
+  },
+  /** Holds the next request before it reaches the server. */
+  holdRequest: (name: CallableName) => hold(name, 'request'),
+  /** Lets the server handle the next request, and holds its response. */
+  holdResponse: (name: CallableName) => hold(name, 'response'),
+  restore(name: CallableName) {
+    faults.delete(name);
+  },
+  getRequests: (name: CallableName) =>
+    calls.filter((call) => call.name === name).map((call) => call.request),
+  getCallCount: (name: CallableName) => network.getRequests(name).length,
+};
