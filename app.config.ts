@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 const BUILD_NUMBER = 1;
 
 const BRAND_COLOR = '#007C91';
+const BACKGROUND_COLORS = { light: '#B2DFDB', dark: '#1B3A3C' };
 
 const APP_NAME = { ja: 'まちかぎ', en: 'Machikagi' };
 
@@ -85,7 +86,7 @@ export default function createConfig(): ExpoConfig {
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/monochrome-icon.png',
-        backgroundColor: BRAND_COLOR,
+        backgroundColor: BACKGROUND_COLORS.light,
       },
       permissions: ['android.permission.health.READ_STEPS'],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
@@ -108,9 +109,9 @@ export default function createConfig(): ExpoConfig {
         'expo-splash-screen',
         {
           image: './assets/splash-icon.png',
-          imageWidth: 180,
-          backgroundColor: '#ECEFF4',
-          dark: { backgroundColor: '#191C1F' },
+          imageWidth: 160,
+          backgroundColor: BACKGROUND_COLORS.light,
+          dark: { backgroundColor: BACKGROUND_COLORS.dark },
         },
       ],
       'react-native-health-connect',

@@ -24,6 +24,8 @@ export type MapCircle = Coordinates & {
 export type MapViewProps = {
   /** The map moves here whenever these values change. The member can pan and zoom away. */
   targetRegion: MapRegion;
+  /** A new value moves the map back to `targetRegion`, even if that is unchanged. */
+  moveId?: number;
   markers: MapMarker[];
   circles?: MapCircle[];
   colorScheme: 'light' | 'dark';

@@ -26,7 +26,7 @@ function MapView(props: MapViewProps): ReactElement {
   useEffect(() => {
     if (!isReady) return;
     mapRef.current?.animateToRegion(toPlatformRegion({ lat, lng, latDelta, lngDelta }));
-  }, [isReady, lat, lng, latDelta, lngDelta]);
+  }, [isReady, props.moveId, lat, lng, latDelta, lngDelta]);
 
   function handleRegionChange({ latitude, longitude, latitudeDelta, longitudeDelta }: Region) {
     onRegionChange?.({

@@ -60,6 +60,16 @@ test('stays where the member moved it when the target has the same values', () =
   expect(animateToRegion).not.toHaveBeenCalled();
 });
 
+test('returns to the same target when moveId changes', () => {
+  const animateToRegion = renderMap({ moveId: 1 });
+  fireEvent(screen.root, 'mapReady');
+  animateToRegion.mockClear();
+
+  screen.rerender(buildMap({ moveId: 2 }));
+
+  expect(animateToRegion.mock.calls).toEqual([[PLATFORM_REGION]]);
+});
+
 test('reports the visible region after a movement', () => {
   const onRegionChange = jest.fn();
   renderMap({ onRegionChange });

@@ -17,11 +17,11 @@ export default function MapStandIn(props: MapViewProps): ReactElement {
   const [region, setRegion] = useState(targetRegion);
   const [dragPixels, setDragPixels] = useState(NO_DRAG);
   const { lat, lng, latDelta, lngDelta } = targetRegion;
-  const target = useMemo(() => ({ lat, lng, latDelta, lngDelta }), [lat, lng, latDelta, lngDelta]);
-  const [appliedTarget, setAppliedTarget] = useState(target);
-  if (target !== appliedTarget) {
-    setAppliedTarget(target);
-    setRegion(target);
+  const moveKey = [lat, lng, latDelta, lngDelta, props.moveId].join();
+  const [appliedMoveKey, setAppliedMoveKey] = useState(moveKey);
+  if (moveKey !== appliedMoveKey) {
+    setAppliedMoveKey(moveKey);
+    setRegion(targetRegion);
   }
 
   const settledViewport = useMemo(() => fitRegion(region, size), [region, size]);
