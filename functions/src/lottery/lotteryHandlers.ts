@@ -1,1 +1,4 @@
-export const lotteryHandlers = {};
+import { getTreasureBox } from './getTreasureBox';
+import { openTreasureBox } from './openTreasureBox';
+
+export const lotteryHandlers = { getTreasureBox, openTreasureBox };

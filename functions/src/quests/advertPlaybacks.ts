@@ -1,0 +1,21 @@
+import { advertQuestSchema } from '@contract/quests';
+import { Timestamp } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { defineCollection } from '../database/firestore';
+
+const advertPlaybackSchema = z.object({
+  id: z.string(),
+  quest: advertQuestSchema,
+  advertId: z.string(),
+  sponsorName: z.string(),
+  /** The start plus the advert's duration. */
+  claimableAt: z.iso.datetime(),
+  expiresAt: z.custom<Timestamp>((value) => value instanceof Timestamp),
+});
+
+/**
+ * Keyed by the member's uid. A new playback replaces the previous one, so playbacks that overlap
+ * in time earn only one key.
+ */
+export const advertPlaybacks = defineCollection('advertPlaybacks', advertPlaybackSchema);
