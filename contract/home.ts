@@ -18,6 +18,7 @@ export const homeCallables = {
       town: townSchema,
       /** The highest count reported today, Japan time. */
       steps: z.int(),
+      isHealthQuestEnabled: z.boolean(),
       notices: z.array(noticeSummarySchema),
       unreadNoticeCount: z.int(),
       /** The latest payment, while it is within `RECENT_PAYMENT_WINDOW_MS` and not refunded. */

@@ -4,6 +4,7 @@ import type { Handler } from '../core/callContext';
 import { firestore } from '../database/firestore';
 import { requireWallet, wallets, type StoredWallet } from '../ledger/wallets';
 import { readHomeNotices } from '../notices/homeNotices';
+import { DEFAULT_ENABLED_QUESTS, enabledQuestsRef } from '../quests/enabledQuests';
 import { getQuestDayRef } from '../quests/questDays';
 import { readMemberDocuments } from '../sessions/memberAccess';
 import { DEFAULT_SETTINGS, settingsRef } from '../town/settings';
@@ -20,10 +21,11 @@ export const getHome: Handler<'getHome'> = async (_input, { caller, now }) => {
       wallet: wallets.doc(caller.uid),
       questDay: getQuestDayRef(caller.uid, now),
       settings: settingsRef,
+      enabledQuests: enabledQuestsRef,
     }),
     readHomeNotices(caller.uid, now),
   ]);
-  const { user, questDay, settings } = documents;
+  const { user, questDay, settings, enabledQuests } = documents;
   const wallet = requireWallet(documents.wallet);
   return {
     wallet,
@@ -32,6 +34,7 @@ export const getHome: Handler<'getHome'> = async (_input, { caller, now }) => {
     smsTwoStep: user.smsTwoStep,
     town: settings ?? DEFAULT_SETTINGS,
     steps: questDay?.steps ?? 0,
+    isHealthQuestEnabled: (enabledQuests ?? DEFAULT_ENABLED_QUESTS).health,
     ...homeNotices,
     recentPayment: getRecentPayment(wallet, now),
     serverTime: now.toISOString(),
