@@ -1,3 +1,5 @@
 import type { AdminRoute } from '../admin/adminRoute';
+import { itemRoutes } from './itemRoutes';
+import { orderRoutes } from './orderRoutes';
 
-export const exchangeRoutes: AdminRoute[] = [];
+export const exchangeRoutes: AdminRoute[] = [...itemRoutes, ...orderRoutes];

@@ -1,1 +1,5 @@
-export const surveyHandlers = {};
+import { getSurvey } from './getSurvey';
+import { listSurveys } from './listSurveys';
+import { submitSurvey } from './submitSurvey';
+
+export const surveyHandlers = { getSurvey, listSurveys, submitSurvey };

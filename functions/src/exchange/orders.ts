@@ -1,0 +1,14 @@
+import { orderSchema } from '@contract/exchange';
+import { z } from 'zod';
+
+import { defineCollection } from '../database/firestore';
+
+export const orderRecordSchema = orderSchema.extend({
+  itemId: z.string(),
+  memberId: z.string(),
+  memberNumber: z.string(),
+});
+export type OrderRecord = z.infer<typeof orderRecordSchema>;
+
+/** Keyed by the transaction number of the ledger row. Donations are orders too. */
+export const orders = defineCollection('orders', orderRecordSchema);

@@ -1,0 +1,64 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { AdminContext } from '../admin/adminRoute';
+import { writeAuditEntry } from '../admin/auditLog';
+import { assertMediaUrl } from '../admin/fieldSchemas';
+import { createRecordFields, requireActiveRecord, requireRecord } from '../admin/records';
+import { firestore } from '../database/firestore';
+import { assertShopAccess } from '../operators/operators';
+import { shops } from '../shops/shops';
+import { notices, type NoticeRecord } from './notices';
+import { saveNotice, type NoticeDraft } from './saveNotice';
+
+type NewNotice = Pick<NoticeRecord, 'shopId' | 'eventId' | 'title' | 'body' | 'imageUrl'> & {
+  publishedAt?: string;
+};
+
+type NoticeChanges = Partial<
+  Pick<NoticeRecord, 'title' | 'body' | 'imageUrl' | 'publishedAt' | 'active'>
+>;
+
+async function saveAuditedNotice(
+  transaction: Transaction,
+  context: AdminContext,
+  draft: NoticeDraft,
+  details: NewNotice | NoticeChanges,
+): Promise<NoticeRecord> {
+  if (draft.imageUrl) assertMediaUrl(context, 'imageUrl', draft.imageUrl);
+  const notice = await saveNotice(transaction, draft, context.now);
+  writeAuditEntry(transaction, context, { targetId: notice.id, details });
+  return notice;
+}
+
+async function readShopName(transaction: Transaction, shopId: string): Promise<string> {
+  const shop = (await transaction.get(shops.doc(shopId))).data();
+  return requireActiveRecord(shop, 'shopId', shopId).name;
+}
+
+export function createNotice(context: AdminContext, fields: NewNotice): Promise<NoticeRecord> {
+  const { shopId } = fields;
+  assertShopAccess(context.operator, shopId);
+  return firestore.runTransaction(async (transaction) => {
+    const draft: NoticeDraft = {
+      ...createRecordFields(context.now),
+      ...fields,
+      senderType: shopId ? 'shop' : 'town',
+      shopName: shopId ? await readShopName(transaction, shopId) : null,
+      publishedAt: fields.publishedAt ?? context.now.toISOString(),
+      releasedAt: null,
+    };
+    return saveAuditedNotice(transaction, context, draft, fields);
+  });
+}
+
+export function updateNotice(
+  context: AdminContext,
+  id: string,
+  changes: NoticeChanges,
+): Promise<NoticeRecord> {
+  return firestore.runTransaction(async (transaction) => {
+    const notice = requireRecord((await transaction.get(notices.doc(id))).data(), 'id', id);
+    assertShopAccess(context.operator, notice.shopId);
+    return saveAuditedNotice(transaction, context, { ...notice, ...changes }, changes);
+  });
+}
