@@ -23,7 +23,7 @@ export const getHome: Handler<'getHome'> = async (_input, { caller, now }) => {
       settings: settingsRef,
       enabledQuests: enabledQuestsRef,
     }),
-    readHomeNotices(caller.uid, now),
+    readHomeNotices(caller.uid),
   ]);
   const { user, questDay, settings, enabledQuests } = documents;
   const wallet = requireWallet(documents.wallet);

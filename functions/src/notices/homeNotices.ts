@@ -10,7 +10,7 @@ const HOME_NOTICE_COUNT = 3;
 type HomeNotices = { notices: NoticeSummary[]; unreadNoticeCount: number };
 
 /** The caller checks the session before it returns the result. */
-export async function readHomeNotices(memberId: string, _now: Date): Promise<HomeNotices> {
+export async function readHomeNotices(memberId: string): Promise<HomeNotices> {
   const { feed, marks } = await readDocuments(firestore, {
     feed: feedRef,
     marks: noticeReads.doc(memberId),
