@@ -37,7 +37,6 @@ body,
   inset: 0;
   z-index: 100000;
   pointer-events: none;
-  mix-blend-mode: difference;
   color: white;
 }
 .status-bar {
