@@ -6,6 +6,7 @@ import * as logger from 'firebase-functions/logger';
 
 import type { Dependencies } from '../core/dependencies';
 import { getRefusalText, Refusal, toHttpsError } from '../core/refusal';
+import { readUpload } from '../import/readUpload';
 import { RawResponse, type AdminRoute } from './adminRoute';
 import { adminRoutes } from './adminRoutes';
 import { authenticateOperator } from './authenticateOperator';
@@ -13,11 +14,6 @@ import { createDocumentationRouter } from './documentationRouter';
 
 function getLocale(request: Request): Locale {
   return request.acceptsLanguages('ja', 'en') === 'en' ? 'en' : 'ja';
-}
-
-/** Cloud Functions has already read the body, and keeps its bytes in `rawBody`. */
-function getRawBody(request: Request): Buffer {
-  return 'rawBody' in request && Buffer.isBuffer(request.rawBody) ? request.rawBody : Buffer.of();
 }
 
 async function serveRoute(
@@ -34,7 +30,7 @@ async function serveRoute(
     now: dependencies.clock.getNow(),
   };
   const { params, query, headers, body } = request;
-  const file = getRawBody(request);
+  const file = route.acceptsFile ? await readUpload(request) : Buffer.of();
   const result = await route.run(context, { params, query, headers, body, file });
 
   response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });

@@ -23,3 +23,16 @@ export function assertDataRowCount(rowCount: number): void {
     limit: MAX_DATA_ROWS.toLocaleString('en'),
   });
 }
+
+/** Firestore limits a commit by its size, index entries included, and not by its write count. */
+const MAX_COMMIT_BYTES = 10 * BYTES_PER_MEGABYTE;
+
+/** A record's document name and three index entries. Its other fields are exempt from indexing. */
+const RECORD_OVERHEAD_BYTES = 500;
+
+export function assertCommitSize(records: object[]): void {
+  const byteCount =
+    Buffer.byteLength(JSON.stringify(records)) + records.length * RECORD_OVERHEAD_BYTES;
+  if (byteCount <= MAX_COMMIT_BYTES) return;
+  throw new Refusal('import_too_large', `byteCount=${byteCount} exceeds ${MAX_COMMIT_BYTES}`);
+}

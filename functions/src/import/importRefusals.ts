@@ -43,13 +43,53 @@ export const importRefusals = {
   },
   column_missing: {
     code: 'invalid-argument',
-    ja: '%{line} 行目の見出しに「%{column}」の列がありません。',
-    en: 'The header on line %{line} has no %{column} column.',
+    ja: '見出しに「%{column}」の列がありません。',
+    en: 'The header has no %{column} column.',
   },
   column_repeated: {
     code: 'invalid-argument',
-    ja: '%{line} 行目の見出しに「%{column}」の列が 2 つあります。使わないほうの見出しを変えてください。',
-    en: 'The header on line %{line} has two "%{column}" columns. Rename the one that is not to be used.',
+    ja: '見出しに「%{column}」の列が 2 つあります。使わないほうの見出しを変えてください。',
+    en: 'The header has two "%{column}" columns. Rename the one that is not to be used.',
+  },
+  cell_missing: {
+    code: 'invalid-argument',
+    ja: '「%{column}」が入っていません。',
+    en: '"%{column}" is missing.',
+  },
+  cell_not_number: {
+    code: 'invalid-argument',
+    ja: '「%{column}」の「%{value}」は数値として読めません。',
+    en: '"%{column}" holds "%{value}", which is not a number.',
+  },
+  cell_invalid: {
+    code: 'invalid-argument',
+    ja: '「%{column}」の「%{value}」は使えません（%{problem}）。',
+    en: '"%{column}" cannot be "%{value}" (%{problem}).',
+  },
+  coordinates_swapped: {
+    code: 'invalid-argument',
+    ja: '緯度が %{lat}、経度が %{lng} になっています。逆ではありませんか。',
+    en: 'The latitude is %{lat} and the longitude is %{lng}. They appear to be swapped.',
+  },
+  row_too_wide: {
+    code: 'invalid-argument',
+    ja: '見出しより列が多くなっています。カンマを含む値は " で囲んでください。',
+    en: 'The row has more cells than the header. Put a value that contains a comma in quotes.',
+  },
+  row_repeated: {
+    code: 'invalid-argument',
+    ja: '「%{name}」は %{firstLine} 行目と重複しています。どちらかの行を削除してください。',
+    en: '"%{name}" repeats line %{firstLine}. Remove one of the two rows.',
+  },
+  row_ambiguous: {
+    code: 'invalid-argument',
+    ja: '「%{name}」に当てはまる登録済みのデータが複数あります。id の列で指定してください。',
+    en: '"%{name}" matches several existing records. Choose one in an id column.',
+  },
+  rows_invalid: {
+    code: 'invalid-argument',
+    ja: 'ファイルに %{errorCount} 件の誤りがあります。何も登録していません。',
+    en: 'Nothing was imported. Errors in the file: %{errorCount}.',
   },
   import_too_large: {
     code: 'invalid-argument',
