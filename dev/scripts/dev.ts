@@ -3,12 +3,14 @@ import { parseArgs } from 'node:util';
 import QRCode from 'qrcode';
 import { z } from 'zod';
 
+import { runSchedules } from '../client/control';
 import { seedDemoTown } from '../demoTown/seedDemoTown';
 import { assertPortFree } from './prerequisites';
 import { runCommand, runScript } from './runScript';
 import { startEmulators } from './startEmulators';
 
 const METRO_PORT = 8081;
+const SCHEDULE_INTERVAL_MS = 60_000;
 
 const modeSchema = z.enum(['preview', 'phone', 'server', 'emulators']);
 
@@ -47,7 +49,12 @@ runScript(async () => {
     isOpenToLan: mode === 'phone',
     isInteractive: true,
   });
-  if (mode !== 'emulators') await seedDemoTown(lanAddress);
+  if (mode !== 'emulators') {
+    console.log('Creating the demo town');
+    await seedDemoTown(lanAddress);
+    // The Functions emulator ignores schedules.
+    setInterval(() => runSchedules().catch(console.error), SCHEDULE_INTERVAL_MS);
+  }
   console.log(mode === 'emulators' ? 'Emulators ready' : 'Server ready');
 
   const processes: Promise<void>[] = [emulators.waitForExit()];

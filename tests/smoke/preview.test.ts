@@ -59,7 +59,6 @@ test(
     expect(await clock.filter({ hasNotText: firstTime }).textContent()).toMatch(/\d:\d\d:\d\d/);
     await pressButton('Done');
     await waitForBalance(/^200\sP$/);
-    await page.screenshot({ path: 'screenshots/preview.png' });
   },
   STARTUP_TIMEOUT_MS,
 );
