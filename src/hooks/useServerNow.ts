@@ -1,17 +1,21 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useSessionStore } from '@/contexts/SessionContext';
+import type { SessionStore } from '@/stores/sessionStore';
+
+function getServerNowMs(store: SessionStore): number {
+  return Date.now() + store.getState().clockOffsetMs;
+}
 
 /** The server's time in epoch milliseconds, whatever the phone's clock says. Ticks every `intervalMs`. */
 export function useServerNow(intervalMs = 1000): number {
-  const clockOffsetMs = useStore(useSessionStore(), (state) => state.clockOffsetMs);
-  const [phoneNowMs, setPhoneNowMs] = useState(Date.now);
+  const store = useSessionStore();
+  const [nowMs, setNowMs] = useState(() => getServerNowMs(store));
 
   useEffect(() => {
-    const timer = setInterval(() => setPhoneNowMs(Date.now()), intervalMs);
+    const timer = setInterval(() => setNowMs(getServerNowMs(store)), intervalMs);
     return () => clearInterval(timer);
-  }, [intervalMs]);
+  }, [intervalMs, store]);
 
-  return phoneNowMs + clockOffsetMs;
+  return nowMs;
 }
