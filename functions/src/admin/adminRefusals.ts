@@ -1,7 +1,9 @@
 import type { RefusalDefinitions } from '@contract/definitions';
 
+import { memberRefusals } from '../account/memberRefusals';
 import { creditRefusals } from '../credits/creditRefusals';
 import { importRefusals } from '../import/importRefusals';
+import { operatorRefusals } from '../operators/operatorRefusals';
 
 /** The reasons that only operators see. */
 export const adminRefusals = {
@@ -43,4 +45,6 @@ export const adminRefusals = {
   },
   ...creditRefusals,
   ...importRefusals,
+  ...memberRefusals,
+  ...operatorRefusals,
 } satisfies RefusalDefinitions;

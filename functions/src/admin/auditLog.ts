@@ -8,11 +8,10 @@ export const auditEntrySchema = z.object({
   id: z.string(),
   operatorId: z.string(),
   operatorEmail: z.string(),
-  action: z.string(),
-  /** The record, ledger row or member that the write concerned. */
-  targetId: z.string(),
-  details: z.record(z.string(), z.unknown()),
-  reason: z.string().nullable(),
+  action: z.string().describe('The method and the route, such as `PATCH /v1/shops/:id`'),
+  targetId: z.string().describe('The record id, transaction number or member number concerned'),
+  details: z.record(z.string(), z.unknown()).describe('What was written'),
+  reason: z.string().nullable().describe('Why, for the routes that ask for a reason'),
   createdAt: instantSchema,
 });
 
@@ -28,7 +27,7 @@ type AuditSubject = {
 /** Every operator write calls this in the same commit. */
 export function writeAuditEntry(
   writer: Writer,
-  context: AdminContext,
+  context: Pick<AdminContext, 'operator' | 'action' | 'now'>,
   subject: AuditSubject,
 ): void {
   const ref = auditLog.doc();

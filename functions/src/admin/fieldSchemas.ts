@@ -19,9 +19,14 @@ export const dateTimeSchema = z.iso
 
 export const mediaUrlSchema = z.url().max(2_000);
 
-export const idParamsSchema = z.object({ id: idSchema });
+export const idParamsSchema = z.object({ id: idSchema.describe('The `id` of the record') });
 
-export const idempotencyHeadersSchema = z.object({ 'idempotency-key': idempotencyKeySchema });
+export const idempotencyHeadersSchema = z.object({
+  'idempotency-key': idempotencyKeySchema.describe(
+    'A new value, such as a UUID, for each operation. If no response arrives, send the request ' +
+      'again with the same value: it takes effect once',
+  ),
+});
 
 export function createInvalidFieldRefusal(issue: InputProblem): Refusal {
   const values = { field: issue.field || 'body', problem: issue.problem };

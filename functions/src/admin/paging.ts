@@ -6,7 +6,13 @@ import type { Collection } from '../database/firestore';
 import { requireRecord } from './records';
 
 export const pageQuerySchema = z.object({
-  limit: z.coerce.number().int().min(1).max(500).default(100),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(500)
+    .default(100)
+    .describe('The most records in a page'),
   cursor: idSchema.optional().describe('The `nextCursor` of the previous page'),
 });
 

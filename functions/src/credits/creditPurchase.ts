@@ -1,15 +1,39 @@
+import { getLocalDate } from '@contract/japanTime';
+
 import type { AdminContext } from '../admin/adminRoute';
-import { writeAuditEntry } from '../admin/auditLog';
 import { requireActiveRecord } from '../admin/records';
 import { Refusal } from '../core/refusal';
 import { runLedgerOperation } from '../ledger/ledger';
 import { assertShopAccess } from '../operators/operators';
 import { getMemberId } from '../sessions/memberNumbers';
 import { shops } from '../shops/shops';
-import { DEFAULT_SETTINGS, settingsRef } from '../town/settings';
-import { operatorRowSchema, type OperatorRow } from './operatorRow';
+import { DEFAULT_SETTINGS, settingsRef, type Settings } from '../town/settings';
+import { announceRow } from './announceRow';
+import { operatorRowSchema, toOperatorRow, type OperatorRow } from './operatorRow';
+import { createShopCreditDay, getShopCreditDayRef } from './shopCreditDays';
 
 type PurchaseCredit = { memberNumber: string; shopId: string; purchaseYen: number };
+
+/** Refuses a purchase that earns nothing or passes a limit. `issuedPoints` is the shop's day so far. */
+function computePoints(purchaseYen: number, issuedPoints: number, settings: Settings): number {
+  const { yenPerPoint, maxPointsPerPurchase, maxPointsPerShopDay } = settings;
+  const field = 'purchaseYen';
+  const points = Math.floor(purchaseYen / yenPerPoint);
+  if (points === 0) {
+    const message = `purchaseYen=${purchaseYen} is below yenPerPoint=${yenPerPoint}`;
+    throw new Refusal('purchase_too_small', message, { field, yenPerPoint });
+  }
+  if (points > maxPointsPerPurchase) {
+    const message = `points=${points} exceeds maxPointsPerPurchase=${maxPointsPerPurchase}`;
+    throw new Refusal('purchase_limit_exceeded', message, { field, maxPointsPerPurchase });
+  }
+  const remainingPoints = Math.max(0, maxPointsPerShopDay - issuedPoints);
+  if (points > remainingPoints) {
+    const message = `points=${points} exceeds the day's remainingPoints=${remainingPoints}`;
+    throw new Refusal('shop_daily_limit_exceeded', message, { field, remainingPoints });
+  }
+  return points;
+}
 
 export async function creditPurchase(
   context: AdminContext,
@@ -18,26 +42,26 @@ export async function creditPurchase(
 ): Promise<OperatorRow> {
   const { shopId, purchaseYen } = input;
   assertShopAccess(context.operator, shopId);
+  const today = getLocalDate(context.now);
+  const creditDayRef = getShopCreditDayRef(shopId, today);
   return runLedgerOperation({
     name: 'creditPurchase',
     input,
     idempotencyKey,
     actor: { operatorId: context.operator.id, memberId: await getMemberId(input.memberNumber) },
     now: context.now,
-    refs: { shop: shops.doc(shopId), settings: settingsRef },
+    refs: { shop: shops.doc(shopId), settings: settingsRef, creditDay: creditDayRef },
     resultSchema: operatorRowSchema,
     apply({ documents, transaction, appendRow }) {
-      const shop = requireActiveRecord(documents.shop, 'shopId', shopId);
-      const { yenPerPoint } = documents.settings ?? DEFAULT_SETTINGS;
-      const amount = Math.floor(purchaseYen / yenPerPoint);
-      if (amount === 0) {
-        const message = `purchaseYen=${purchaseYen} is below yenPerPoint=${yenPerPoint}`;
-        throw new Refusal('purchase_too_small', message, { field: 'purchaseYen', yenPerPoint });
-      }
-      const label = shop.name;
+      const { name: label } = requireActiveRecord(documents.shop, 'shopId', shopId);
+      const issuedPoints = documents.creditDay?.issuedPoints ?? 0;
+      const settings = documents.settings ?? DEFAULT_SETTINGS;
+      const amount = computePoints(purchaseYen, issuedPoints, settings);
+
       const row = appendRow({ currency: 'points', type: 'purchase_earn', amount, label, shopId });
-      writeAuditEntry(transaction, context, { targetId: row.transactionNumber, details: input });
-      return row;
+      transaction.set(creditDayRef, createShopCreditDay(today, issuedPoints + amount));
+      announceRow(transaction, context, row, { purchaseYen });
+      return toOperatorRow(row);
     },
   });
 }

@@ -1,0 +1,119 @@
+import type { RowType } from '@contract/ledger';
+import type { Locale } from '@contract/primitives';
+import { z } from 'zod';
+
+import { defineAdminRoute, type AdminRoute, type RawResponse } from '../admin/adminRoute';
+import { firestore } from '../database/firestore';
+import { ledgerRows } from '../ledger/rows';
+import { createCsvResponse, formatSchema } from './csv';
+import { periodSchema, type Period } from './period';
+import { filterByPeriod, sumRows } from './rowQueries';
+
+const pointsReportSchema = z.object({
+  openingPoints: z.int().describe('The points in all wallets before the period'),
+  issued: z.object({
+    purchase_earn: z.int(),
+    event_earn: z.int(),
+    survey: z.int(),
+    lottery_win: z.int(),
+    total: z.int(),
+  }),
+  spent: z.object({
+    payment: z.int(),
+    exchange: z.int(),
+    support: z.int(),
+    goods: z.int(),
+    total: z.int(),
+  }),
+  refundedPoints: z.int().describe('Returned to members by shops'),
+  correctedPoints: z.int().describe('Taken back by reversals and adjustments'),
+  forfeitedPoints: z.int().describe('Left in the accounts that members deleted'),
+  outstandingPoints: z
+    .int()
+    .describe('After the period: opening + issued − spent + refunded − corrected − forfeited'),
+});
+type PointsReport = z.infer<typeof pointsReportSchema>;
+
+function addTotal<Key extends string>(sums: Record<Key, number>): Record<Key | 'total', number> {
+  return { ...sums, total: Object.values<number>(sums).reduce((sum, value) => sum + value) };
+}
+
+/** All sums come from one snapshot, so they add up while members keep paying. */
+function readPointsReport(period: Period): Promise<PointsReport> {
+  const pointRows = ledgerRows.where('currency', '==', 'points');
+  return firestore.runTransaction(
+    async (transaction) => {
+      async function sumTypes<Type extends RowType>(
+        ...types: Type[]
+      ): Promise<Record<Type, number>> {
+        const entries = types.map(async (type) => {
+          const rows = filterByPeriod(pointRows.where('type', '==', type), period);
+          return [type, Math.abs((await sumRows(rows, transaction)).amount)];
+        });
+        return Object.fromEntries(await Promise.all(entries));
+      }
+      const adjustments = filterByPeriod(pointRows.where('type', '==', 'adjustment'), period);
+      const [opening, closing, issued, spent, { refund }, corrected, forfeited] = await Promise.all(
+        [
+          sumRows(pointRows.where('localDate', '<', period.from), transaction),
+          sumRows(pointRows.where('localDate', '<=', period.to), transaction),
+          sumTypes('purchase_earn', 'event_earn', 'survey', 'lottery_win'),
+          sumTypes('payment', 'exchange', 'support', 'goods'),
+          sumTypes('refund'),
+          sumRows(adjustments.where('actorType', '==', 'operator'), transaction),
+          sumRows(adjustments.where('actorType', '==', 'member'), transaction),
+        ],
+      );
+      return {
+        openingPoints: opening.amount,
+        issued: addTotal(issued),
+        spent: addTotal(spent),
+        refundedPoints: refund,
+        correctedPoints: Math.abs(corrected.amount),
+        forfeitedPoints: Math.abs(forfeited.amount),
+        outstandingPoints: closing.amount,
+      };
+    },
+    { readOnly: true },
+  );
+}
+
+/** Debits are negative, so that the lines above the last one add up to it. */
+function createPointsCsv(report: PointsReport, locale: Locale): RawResponse {
+  const { issued, spent } = report;
+  const lines = [
+    { ja: '期首残高', en: 'Opening balance', points: report.openingPoints },
+    { ja: '発行：お買い物', en: 'Issued: purchases', points: issued.purchase_earn },
+    { ja: '発行：イベント', en: 'Issued: events', points: issued.event_earn },
+    { ja: '発行：アンケート', en: 'Issued: surveys', points: issued.survey },
+    { ja: '発行：宝箱', en: 'Issued: treasure box', points: issued.lottery_win },
+    { ja: '利用：支払い', en: 'Spent: payments', points: -spent.payment },
+    { ja: '利用：ポイント交換', en: 'Spent: exchange', points: -spent.exchange },
+    { ja: '利用：寄付', en: 'Spent: donations', points: -spent.support },
+    { ja: '利用：商品交換', en: 'Spent: goods', points: -spent.goods },
+    { ja: '返金', en: 'Refunded', points: report.refundedPoints },
+    { ja: '訂正', en: 'Corrected', points: -report.correctedPoints },
+    { ja: '退会による失効', en: 'Forfeited', points: -report.forfeitedPoints },
+    { ja: '未使用残高', en: 'Outstanding', points: report.outstandingPoints },
+  ];
+  return createCsvResponse('points', locale, lines, [
+    { ja: '項目', en: 'Item', getCell: (line) => line[locale] },
+    { ja: 'ポイント', en: 'Points', getCell: (line) => line.points },
+  ]);
+}
+
+export const pointsReportRoute: AdminRoute = defineAdminRoute({
+  method: 'get',
+  path: '/v1/reports/points',
+  tag: 'Reports',
+  summary: 'Get the points issued by source, spent and outstanding',
+  description: "Without `from` and `to`, it covers the town's whole history.",
+  roles: ['town'],
+  rawContentType: 'text/csv',
+  query: periodSchema.safeExtend({ format: formatSchema }),
+  response: pointsReportSchema,
+  async handle({ query, locale }) {
+    const report = await readPointsReport(query);
+    return query.format === 'csv' ? createPointsCsv(report, locale) : report;
+  },
+});
