@@ -1,1 +1,4 @@
-export const accountHandlers = {};
+import { deleteAccount } from './deleteAccount';
+import { getAccount } from './getAccount';
+
+export const accountHandlers = { getAccount, deleteAccount };

@@ -1,4 +1,4 @@
-import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
+import type { UserRecord } from 'firebase-admin/auth';
 
 import type { Caller } from '../core/callContext';
 import { Refusal } from '../core/refusal';
@@ -21,17 +21,8 @@ export function assertRecentSignIn(authTimeSeconds: number): void {
   }
 }
 
-export function isUserNotFound(error: unknown): boolean {
-  return error instanceof FirebaseAuthError && error.code === 'auth/user-not-found';
-}
-
-async function getAuthUser(uid: string): Promise<UserRecord> {
-  try {
-    return await auth.getUser(uid);
-  } catch (error) {
-    if (!isUserNotFound(error)) throw error;
-    throw new Refusal('session_required', `No Auth user exists for uid=${uid}`);
-  }
+export async function findAuthUser(uid: string): Promise<UserRecord | undefined> {
+  return (await auth.getUsers([{ uid }])).users[0];
 }
 
 /** Checks that the caller entered the account's current password within the last 10 minutes. */
@@ -43,7 +34,9 @@ export async function verifyPasswordSignIn(caller: Caller): Promise<PasswordSign
   assertRecentSignIn(caller.authTimeSeconds);
 
   // onCall does not check revocation.
-  const { email = '', tokensValidAfterTime = 0 } = await getAuthUser(caller.uid);
+  const authUser = await findAuthUser(caller.uid);
+  if (!authUser) throw new Refusal('session_required', `No Auth user exists for uid=${caller.uid}`);
+  const { email = '', tokensValidAfterTime = 0 } = authUser;
   const validSinceSeconds = new Date(tokensValidAfterTime).getTime() / 1000;
   if (caller.authTimeSeconds < validSinceSeconds) {
     throw new Refusal('fresh_sign_in_required', 'auth_time is before the last token revocation');

@@ -1,12 +1,14 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { eraseMemberData } from '../account/eraseMemberData';
 import type { Handler } from '../core/callContext';
 import { Refusal } from '../core/refusal';
 import { firestore } from '../database/firestore';
 import { readDocuments } from '../database/readDocuments';
 import { createWallet } from '../ledger/wallets';
 import { operators } from '../operators/operators';
-import { assertActive } from './memberAccess';
+import { getLastDigits } from '../sms/phoneNumbers';
+import { assertActive, assertNotDeleted } from './memberAccess';
 import { allocateMemberNumber } from './memberNumbers';
 import { assertNotOlderThanSession, verifyPasswordSignIn } from './passwordSignIn';
 import { closeSession, createSessionToken, findRepeatedSession, openSession } from './sessions';
@@ -44,6 +46,7 @@ export const startSession: Handler<'startSession'> = async ({ idempotencyKey }, 
     if (stored.operator) throw new Refusal('operator_account', `uid=${caller.uid} is an operator`);
 
     const user = stored.user ?? (await createMember(transaction, caller.uid, email, now));
+    if (user.status === 'deleted') return { user, session: null };
     assertActive(user);
     assertNotOlderThanSession(user, caller);
 
@@ -59,6 +62,10 @@ export const startSession: Handler<'startSession'> = async ({ idempotencyKey }, 
     return { user, session };
   });
 
-  if (!session) return { smsRequired: true, phoneLastDigits: user.phoneE164?.slice(-4) ?? '' };
+  // The Auth user of a tombstone exists only if its deletion was interrupted.
+  if (user.status === 'deleted') await eraseMemberData(user.id);
+  assertNotDeleted(user);
+
+  if (!session) return { smsRequired: true, phoneLastDigits: getLastDigits(user.phoneE164 ?? '') };
   return { customToken: await createSessionToken(user.id, session) };
 };

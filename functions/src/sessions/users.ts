@@ -12,12 +12,14 @@ const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-const userSchema = z.object({
+export const userSchema = z.object({
   id: z.string(),
   email: z.string(),
   memberNumber: z.string(),
+  /** Set exactly while `smsTwoStep` is true. */
   phoneE164: z.string().nullable(),
   smsTwoStep: z.boolean(),
+  /** A `deleted` user is a tombstone without personal data. */
   status: z.enum(['active', 'frozen', 'deleted']),
   /** The one session that may use the account. */
   session: sessionSchema.nullable(),

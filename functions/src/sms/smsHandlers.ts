@@ -1,1 +1,5 @@
-export const smsHandlers = {};
+import { smsDisable } from './smsDisable';
+import { smsStart } from './smsStart';
+import { smsVerify } from './smsVerify';
+
+export const smsHandlers = { smsStart, smsVerify, smsDisable };

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import Button from '@/components/Button';
+import DiscardGuard from '@/components/DiscardGuard';
+import FormIntro from '@/components/FormIntro';
+import FormTextField from '@/components/FormTextField';
+import Screen from '@/components/Screen';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { RootScreenProps } from '@/navigation/routes';
+import { showToast } from '@/utils/toast';
+import { MIN_PASSWORD_LENGTH, passwordSchema } from '@contract/textInput';
+import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
+import { changePassword } from '@services/accountService';
+
+import SignInCodeForm from './SignInCodeForm';
+import { useReauthentication } from './useReauthentication';
+
+const passwordChangeSchema = z.object({
+  currentPassword: z.string().min(1),
+  newPassword: passwordSchema,
+});
+
+export default function ChangePasswordScreen({
+  navigation,
+}: RootScreenProps<'ChangePassword'>): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const { submitPassword, isPending, isSuccess, error, codeStep } = useReauthentication({
+    onAuthenticated: async (customToken) => {
+      await changePassword(firebase, customToken, getValues('newPassword'));
+      showToast('success', t('account.password.changed'));
+    },
+    onWrongPassword: () =>
+      setError('currentPassword', { type: 'server', message: t('account.password.wrong') }),
+  });
+
+  // An effect, because `DiscardGuard` must first render without unsaved input.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
+
+  const handleChange = handleSubmit(({ currentPassword }) => submitPassword(currentPassword));
+
+  return (
+    <Screen title={t('account.password.title')}>
+      <DiscardGuard hasUnsavedInput={formState.isDirty && !isSuccess} />
+      {codeStep ? (
+        <SignInCodeForm {...codeStep} submitLabel={t('account.password.submit')} />
+      ) : (
+        <>
+          <FormIntro
+            artwork="lock"
+            title={t('account.password.introTitle')}
+            message={t('account.password.introMessage')}
+          />
+          <FormTextField
+            control={control}
+            name="currentPassword"
+            label={t('account.password.current')}
+            invalidMessage={t('auth.signIn.passwordMissing')}
+            icon="lock-closed-outline"
+            isPassword
+            autoComplete="current-password"
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus('newPassword')}
+          />
+          <FormTextField
+            control={control}
+            name="newPassword"
+            label={t('account.password.new')}
+            hint={t('auth.signUp.passwordHint', { min: MIN_PASSWORD_LENGTH })}
+            invalidMessage={t('auth.signUp.passwordInvalid', {
+              min: MIN_PASSWORD_LENGTH,
+              max: String(passwordSchema.maxLength),
+            })}
+            icon="key-outline"
+            isPassword
+            editable={!isPending}
+            autoComplete="new-password"
+            passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
+            returnKeyType="go"
+            onSubmitEditing={() => handleChange()}
+          />
+          {error && <AuthErrorBanner error={error} />}
+          <Button label={t('account.password.submit')} isBusy={isPending} onPress={handleChange} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import Button from '@/components/Button';
+import FormTextField from '@/components/FormTextField';
+import QueryView from '@/components/QueryView';
+import Screen from '@/components/Screen';
+import SkeletonList from '@/components/SkeletonList';
+import { useServices } from '@/contexts/ServicesContext';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
+import { enterSession } from '@services/authService';
+
+import DeletionDialog from './DeletionDialog';
+import DeletionSummary from './DeletionSummary';
+import SignInCodeForm from './SignInCodeForm';
+import { useReauthentication } from './useReauthentication';
+
+const passwordFormSchema = z.object({ password: z.string().min(1) });
+
+export default function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const accountQuery = useApiQuery('getAccount', {});
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { control, handleSubmit, reset, setError } = useForm({
+    resolver: zodResolver(passwordFormSchema),
+    defaultValues: { password: '' },
+  });
+  const { submitPassword, isPending, error, codeStep } = useReauthentication({
+    onAuthenticated: async (customToken) => {
+      await enterSession(firebase, customToken);
+      reset();
+      setIsConfirming(true);
+    },
+    onWrongPassword: () =>
+      setError('password', { type: 'server', message: t('account.password.wrong') }),
+  });
+
+  const handleContinue = handleSubmit(({ password }) => submitPassword(password));
+
+  if (codeStep) {
+    return (
+      <Screen title={t('account.deletion.title')}>
+        <SignInCodeForm {...codeStep} submitLabel={t('account.code.verify')} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('account.deletion.title')}>
+      <QueryView query={accountQuery} skeleton={<SkeletonList rowCount={4} />}>
+        {(account) => (
+          <>
+            <DeletionSummary account={account} />
+            <FormTextField
+              control={control}
+              name="password"
+              label={t('auth.password')}
+              hint={t('account.deletion.passwordHint')}
+              invalidMessage={t('auth.signIn.passwordMissing')}
+              icon="lock-closed-outline"
+              isPassword
+              autoComplete="current-password"
+              returnKeyType="go"
+              onSubmitEditing={() => handleContinue()}
+            />
+            {error && <AuthErrorBanner error={error} />}
+            <Button
+              label={t('account.deletion.continue')}
+              variant="dangerOutline"
+              isBusy={isPending}
+              onPress={handleContinue}
+            />
+            {isConfirming && (
+              <DeletionDialog wallet={account.wallet} onCancel={() => setIsConfirming(false)} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import Button from '@/components/Button';
+import FormIntro from '@/components/FormIntro';
+import FormTextField from '@/components/FormTextField';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+import { getRefusalMessage } from '@contract/refusals';
+import { phoneNumberSchema } from '@contract/sms';
+import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
+import type { RefusedError } from '@services/apiClient';
+import { createIdempotencyKey } from '@services/idempotencyKey';
+
+import { isRefusedWith } from './isRefusedWith';
+import NumberChangeWarning from './NumberChangeWarning';
+import SmsCodeForm from './SmsCodeForm';
+
+const phoneFormSchema = z.object({ phoneNumber: phoneNumberSchema });
+
+function isPhoneNumberError(error: unknown): error is RefusedError {
+  return isRefusedWith(error, 'phone_number_invalid', 'phone_country_unsupported');
+}
+
+type EnableTwoStepFormProps = { onEnabled: () => void };
+
+export default function EnableTwoStepForm({ onEnabled }: EnableTwoStepFormProps): ReactElement {
+  const { t, locale } = useTranslation();
+  const [phoneLastDigits, setPhoneLastDigits] = useState<string | null>(null);
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(phoneFormSchema),
+    defaultValues: { phoneNumber: '' },
+  });
+  const sending = useApiMutation('smsStart', {
+    onSuccess: (response) => setPhoneLastDigits(response.phoneLastDigits),
+    onError: (error) => {
+      if (!isPhoneNumberError(error)) return;
+      setError('phoneNumber', { type: 'server', message: error.details.message });
+    },
+  });
+  const verification = useApiMutation('smsVerify', {
+    invalidates: ['getAccount'],
+    onSuccess: onEnabled,
+  });
+
+  const handleSend = handleSubmit(({ phoneNumber }) => {
+    verification.reset();
+    if (!sending.isPending) sending.mutate({ purpose: 'enable', phoneNumber });
+  });
+
+  if (phoneLastDigits !== null) {
+    return (
+      <SmsCodeForm
+        phoneLastDigits={phoneLastDigits}
+        submitLabel={t('account.sms.enable')}
+        sending={sending}
+        verification={verification}
+        onResend={handleSend}
+        onSubmit={(code) =>
+          verification.mutate({ purpose: 'enable', code, idempotencyKey: createIdempotencyKey() })
+        }
+        onCancel={() => setPhoneLastDigits(null)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FormIntro
+        artwork="phone"
+        title={t('account.sms.offTitle')}
+        message={t('account.sms.offMessage')}
+      />
+      <FormTextField
+        control={control}
+        name="phoneNumber"
+        label={t('account.sms.phoneNumber')}
+        hint={t('account.sms.phoneNumberHint')}
+        invalidMessage={getRefusalMessage('phone_number_invalid', locale)}
+        icon="call-outline"
+        autoComplete="tel"
+        keyboardType="phone-pad"
+        onSubmitEditing={() => handleSend()}
+      />
+      {sending.error && !isPhoneNumberError(sending.error) && (
+        <AuthErrorBanner error={sending.error} />
+      )}
+      <Button label={t('account.sms.sendCode')} isBusy={sending.isPending} onPress={handleSend} />
+      <NumberChangeWarning />
+    </>
+  );
+}
