@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useSessionRenewal } from '@/hooks/useSessionRenewal';
+import { useSessionStore } from '@/contexts/SessionContext';
 import { useTranslation } from '@/hooks/useTranslation';
 import { playHaptic } from '@/utils/haptics';
 import { reauthenticate } from '@services/accountService';
@@ -43,8 +43,15 @@ export function useReauthentication({
   const { firebase } = useServices();
   const { locale } = useTranslation();
   const [phoneLastDigits, setPhoneLastDigits] = useState<string | null>(null);
-  useSessionRenewal();
+  const store = useSessionStore();
   usePasswordClientCleanup();
+
+  // The server may end the old session as early as the password step. A refresh that still carries
+  // its token, such as on return from the SMS app, must not sign the member out.
+  useEffect(() => {
+    store.setState({ isRenewingSession: true });
+    return () => store.setState({ isRenewingSession: false });
+  }, [store]);
 
   const closeCodeStep = () => setPhoneLastDigits(null);
   const completion = useMutation({ mutationFn: onAuthenticated, onSettled: closeCodeStep });

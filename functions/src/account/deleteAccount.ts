@@ -25,7 +25,8 @@ async function closeAccount({ caller, now }: CallContext): Promise<void> {
       assertRecentSignIn(user.session?.authTimeSeconds ?? 0);
       for (const currency of currencySchema.options) {
         const amount = -wallet[currency];
-        if (amount < 0) appendRow({ currency, type: 'adjustment', amount, reason: 'account_deleted' });
+        if (amount < 0)
+          appendRow({ currency, type: 'adjustment', amount, reason: 'account_deleted' });
       }
       closeSession(transaction, {
         ...user,

@@ -1,17 +1,33 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
 
 import { auth, firestore } from '../database/firestore';
+import { orders } from '../exchange/orders';
+import { noticeReads } from '../notices/noticeReads';
+import { notificationSettings } from '../push/notificationSettings';
 import { pushOutbox } from '../push/outbox';
+import { advertPlaybacks } from '../quests/advertPlaybacks';
 import { questDays } from '../quests/questDays';
 import { findAuthUser } from '../sessions/passwordSignIn';
 import { smsChallenges } from '../sms/smsChallenges';
 import { smsAccountQuotas } from '../sms/smsQuotas';
+import { surveyAnswers } from '../surveys/surveyAnswers';
 
 const PAGE_SIZE = 400;
 
-const COLLECTIONS_KEYED_BY_UID: CollectionReference[] = [smsAccountQuotas];
+const COLLECTIONS_KEYED_BY_UID: CollectionReference[] = [
+  advertPlaybacks,
+  noticeReads,
+  notificationSettings,
+  smsAccountQuotas,
+];
 
-const COLLECTIONS_WITH_MEMBER_ID: CollectionReference[] = [pushOutbox, questDays, smsChallenges];
+const COLLECTIONS_WITH_MEMBER_ID: CollectionReference[] = [
+  orders,
+  pushOutbox,
+  questDays,
+  smsChallenges,
+  surveyAnswers,
+];
 
 async function deleteMemberDocuments(
   collection: CollectionReference,

@@ -10,7 +10,12 @@ import { ledgerRows, ledgerRowSchema } from '../ledger/rows';
 import { getMemberId } from '../sessions/memberNumbers';
 import { users } from '../sessions/users';
 import { parseMobileNumber } from '../sms/phoneNumbers';
-import { memberParamsSchema, memberRecordSchema, readMemberRecord, readUser } from './memberRecords';
+import {
+  memberParamsSchema,
+  memberRecordSchema,
+  readMemberRecord,
+  readUser,
+} from './memberRecords';
 
 const MAX_SEARCH_RESULTS = 20;
 

@@ -9,7 +9,12 @@ import { removeDevice } from '../push/devices';
 import { assertNotDeleted } from '../sessions/memberAccess';
 import { users, type User } from '../sessions/users';
 import { memberLookupRoutes } from './memberLookupRoutes';
-import { memberParamsSchema, memberRecordSchema, readMemberRecord, readUser } from './memberRecords';
+import {
+  memberParamsSchema,
+  memberRecordSchema,
+  readMemberRecord,
+  readUser,
+} from './memberRecords';
 import { restoreSignIn, updateSignInEmail } from './memberSignIns';
 
 const reasonBodySchema = z.strictObject({

@@ -67,4 +67,3 @@ export async function redeemCode<Result>(
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
 }
-

@@ -22,7 +22,11 @@ function getRemainingDelaySeconds(challenge: SmsChallenge, now: Date): number {
   return RESEND_DELAY_SECONDS - elapsedSeconds;
 }
 
-async function sendCode(context: CallContext, purpose: SmsPurpose, phoneE164: string): Promise<void> {
+async function sendCode(
+  context: CallContext,
+  purpose: SmsPurpose,
+  phoneE164: string,
+): Promise<void> {
   const code = generateCode();
   const text = formatSmsText(code, purpose, context.locale);
   const reservation = await reserveMessage(context, purpose, phoneE164);

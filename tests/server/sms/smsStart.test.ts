@@ -96,9 +96,11 @@ describe('phone number', () => {
   });
 
   it('refuses a second number while two-step is on', async () => {
-    await expect(startEnabling(await createTwoStepMember(), '080-9999-0000')).rejects.toMatchObject({
-      reason: 'two_step_already_on',
-    });
+    await expect(startEnabling(await createTwoStepMember(), '080-9999-0000')).rejects.toMatchObject(
+      {
+        reason: 'two_step_already_on',
+      },
+    );
   });
 });
 
