@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 
 import { addresses } from '@dev/client/addresses';
-import functions from '@dev/functions';
+import functions from '@dev/functions/index';
 import express from 'express';
 
 const BODY_OPTIONS = {

@@ -1,5 +1,5 @@
 import { getStandInState } from '@dev/client/control';
-import functions from '@dev/functions';
+import functions from '@dev/functions/index';
 import { pushOutbox } from '@functions/push/outbox';
 
 /** Runs the outbox trigger for every queued message, and returns all that the gateway has received. */

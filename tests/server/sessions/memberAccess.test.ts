@@ -1,6 +1,6 @@
 import { signInWithPassword } from '@dev/client/auth';
 import { callUnchecked } from '@dev/client/callables';
-import functions from '@dev/functions';
+import functions from '@dev/functions/index';
 
 import {
   callSupportRoute,
