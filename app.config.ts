@@ -88,7 +88,11 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: './assets/monochrome-icon.png',
         backgroundColor: BACKGROUND_COLORS.light,
       },
-      permissions: ['android.permission.ACTIVITY_RECOGNITION', 'android.permission.POST_NOTIFICATIONS', 'android.permission.health.READ_STEPS'],
+      permissions: [
+        'android.permission.ACTIVITY_RECOGNITION',
+        'android.permission.POST_NOTIFICATIONS',
+        'android.permission.health.READ_STEPS',
+      ],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [

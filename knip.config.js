@@ -1,10 +1,12 @@
 module.exports = {
   entry: [
-    'index.ts',
     'functions/src/index.ts',
     'dev/{functions,phone,preview}/index.ts',
     'dev/{phone,preview}/metro.config.js',
     'dev/screenshots/scenarios/*.ts',
     'tests/**/*.test.{ts,tsx}',
   ],
+  ignoreExportsUsedInFile: { type: true },
+  // jest-expo's presets name this transformer, and jest-expo depends on it.
+  ignoreDependencies: ['babel-jest'],
 };

@@ -10,7 +10,8 @@ const MACOS_CHROMIUM_PATHS = [
 ];
 
 function findOnPath(name: string): string | undefined {
-  return (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath
     .split(path.delimiter)
     .map((directory) => path.join(directory, name))
     .find(existsSync);

@@ -27,6 +27,8 @@ function shutDown(exitCode: number): Promise<never> {
   return shutdown;
 }
 
+type ProcessOptions = Pick<SpawnOptions, 'cwd' | 'stdio'> & { env?: Record<string, string> };
+
 type RunningProcess = {
   child: ChildProcess;
   /** Null if a signal ended the process. */
@@ -38,7 +40,7 @@ type RunningProcess = {
 export function startProcess(
   command: string,
   args: string[],
-  options: SpawnOptions,
+  options: ProcessOptions,
 ): RunningProcess {
   const child = spawn(command, args, { ...options, env: { ...process.env, ...options.env } });
   const exitCode = new Promise<number | null>((resolve, reject) =>
@@ -56,7 +58,7 @@ export function startProcess(
 export async function runCommand(
   command: string,
   args: string[],
-  options: SpawnOptions = {},
+  options: ProcessOptions = {},
 ): Promise<void> {
   const exitCode = await startProcess(command, args, { stdio: 'inherit', ...options }).exitCode;
   if (exitCode !== 0) throw new Error(`${command} ${args.join(' ')} ended with code ${exitCode}`);

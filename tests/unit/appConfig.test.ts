@@ -26,9 +26,10 @@ describe('the native projects of a release build', () => {
     manifest = config._internal.modResults.android.manifest.manifest;
   });
 
+  // expo-dev-client adds the local network key, and a build phase that strips it from a release.
   const getUsageKeys = (plist) =>
     Object.keys(plist)
-      .filter((key) => key.endsWith('UsageDescription'))
+      .filter((key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription')
       .sort();
 
   test('ask iOS only for the camera, motion and location while in use', () => {

@@ -15,7 +15,7 @@ const CHOICES: { field: keyof DeviceState; label: string; values: string[] }[] =
   { field: 'locationPermission', label: 'Location', values: PERMISSION_STATES },
   { field: 'pedometerPermission', label: 'Step count', values: PERMISSION_STATES },
   { field: 'pushPermission', label: 'Notifications', values: PERMISSION_STATES },
-  { field: 'promptAnswer', label: 'Answer to prompts', values: ['granted', 'denied', 'blocked'] },
+  { field: 'promptAnswer', label: 'Next prompt', values: ['granted', 'denied', 'blocked'] },
 ];
 
 type Props = { device: Device };
@@ -57,7 +57,6 @@ export default function DeviceControls({ device: { store } }: Props): ReactEleme
           </select>
         </label>
       ))}
-      <p>The app reads steps and permissions when a screen opens.</p>
     </section>
   );
 }

@@ -1,68 +1,63 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { z } from 'zod';
 
-import { coordinatesSchema } from '@contract/primitives';
-
 import { callAdmin } from '../../client/admin';
 import { signInWithPassword } from '../../client/auth';
+import { DEMO_SPOTS } from '../../demoTown/demoSpots';
+import { DEMO_TOWN_CENTER } from '../../demoTown/townSettings';
 import logins from '../../logins.json';
 import type { Device, DeviceState } from '../../standIns/device';
 
-const placeSchema = coordinatesSchema.extend({ name: z.string(), active: z.boolean() });
-const shopSchema = placeSchema.extend({ qrToken: z.string() });
-type Place = z.infer<typeof placeSchema>;
+const shopSchema = z.object({ name: z.string(), qrToken: z.string(), active: z.boolean() });
+type Shop = z.infer<typeof shopSchema>;
 
-const UNKNOWN_QR_TOKEN = '000000000000';
+const UNKNOWN_SHOP = { name: 'Not a member shop', qrToken: '000000000000' };
 const FAR_AWAY = { lat: 35.6812, lng: 139.7671, accuracyM: 10 };
 
-/** Oldest first, as the town's operator sees them. */
-function useRecords<Item>(path: string, itemSchema: z.ZodType<Item>): Item[] {
-  const [records, setRecords] = useState<Item[]>([]);
-  useEffect(() => {
-    signInWithPassword(logins.townOperator)
-      .then((operator) => callAdmin(operator, 'GET', path))
-      .then((page) => z.object({ records: z.array(itemSchema) }).parse(page))
-      .then((page) => setRecords(page.records.reverse()), console.warn);
-  }, [path, itemSchema]);
-  return records;
-}
+const POSITIONS: { name: string; position: DeviceState['position'] }[] = [
+  ...DEMO_SPOTS.map(({ name, lat, lng }) => ({ name, position: { lat, lng, accuracyM: 10 } })),
+  { name: 'Far from the town', position: FAR_AWAY },
+  { name: 'Poor accuracy (300 m)', position: { ...DEMO_TOWN_CENTER, accuracyM: 300 } },
+  { name: 'No position fix', position: 'unavailable' },
+  { name: 'Location switched off', position: 'disabled' },
+];
 
-function getPositions(spots: Place[]): Record<string, DeviceState['position']> {
-  return {
-    'No position fix': 'unavailable',
-    ...Object.fromEntries(spots.map(({ name, lat, lng }) => [name, { lat, lng, accuracyM: 10 }])),
-    'Far from the town': FAR_AWAY,
-    'Poor accuracy (300 m)': { ...(spots[0] ?? FAR_AWAY), accuracyM: 300 },
-    'Location switched off': 'disabled',
-  };
+/** Only an operator can read the shops' codes. */
+async function fetchShops(): Promise<Shop[]> {
+  const page = await callAdmin(await signInWithPassword(logins.townOperator), 'GET', '/v1/shops');
+  const { records } = z.object({ records: z.array(shopSchema) }).parse(page);
+  return records
+    .filter((shop) => shop.active)
+    .sort((first, second) => first.name.localeCompare(second.name, 'ja'));
 }
 
 type Props = { device: Device };
 
 export default function TownControls({ device }: Props): ReactElement {
-  const shops = useRecords('/v1/shops', shopSchema).filter((shop) => shop.active);
-  const positions = getPositions(useRecords('/v1/spots', placeSchema));
-  const [selectedToken, setSelectedToken] = useState<string>();
-  const qrToken = selectedToken ?? shops[0]?.qrToken ?? UNKNOWN_QR_TOKEN;
+  const [shops, setShops] = useState<Shop[]>([]);
+  const [shopIndex, setShopIndex] = useState(0);
+  const [positionIndex, setPositionIndex] = useState(0);
+  const { qrToken } = shops[shopIndex] ?? UNKNOWN_SHOP;
+
+  useEffect(() => void fetchShops().then(setShops), []);
+  useEffect(
+    () => device.store.setState({ position: POSITIONS[positionIndex]?.position }),
+    [device, positionIndex],
+  );
 
   return (
     <section>
       <h2>Around town</h2>
       <label>
         Shop
-        <select value={qrToken} onChange={(event) => setSelectedToken(event.target.value)}>
-          {shops.map((shop) => (
-            <option key={shop.qrToken} value={shop.qrToken}>
-              {shop.name}
-            </option>
-          ))}
-          <option value={UNKNOWN_QR_TOKEN}>Not a member shop</option>
+        <select value={shopIndex} onChange={(event) => setShopIndex(event.target.selectedIndex)}>
+          {renderOptions([...shops, UNKNOWN_SHOP])}
         </select>
       </label>
       <div className="row">
         <span>
           <code>{qrToken}</code>
-          <small>Open Pay in the app first</small>
+          <small>Open Pay first</small>
         </span>
         <button className="primary" onClick={() => device.scans.emit(`machikagi://pay/${qrToken}`)}>
           Scan this code
@@ -71,13 +66,20 @@ export default function TownControls({ device }: Props): ReactElement {
       <label>
         Position
         <select
-          onChange={(event) => device.store.setState({ position: positions[event.target.value] })}
+          value={positionIndex}
+          onChange={(event) => setPositionIndex(event.target.selectedIndex)}
         >
-          {Object.keys(positions).map((name) => (
-            <option key={name}>{name}</option>
-          ))}
+          {renderOptions(POSITIONS)}
         </select>
       </label>
     </section>
   );
+}
+
+function renderOptions(items: { name: string }[]): ReactElement[] {
+  return items.map(({ name }, index) => (
+    <option key={index} value={index}>
+      {name}
+    </option>
+  ));
 }

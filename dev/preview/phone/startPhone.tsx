@@ -16,12 +16,35 @@ import { emulateTextScale } from './emulateTextScale';
 import { loadLaunchOptions, updateLaunchOptions } from './previewPhone';
 import SystemBars from './SystemBars';
 
+const FOREGROUND_DELAY_MS = 200;
+const FOREGROUND_FIELDS = [
+  'stepCount',
+  'stepSource',
+  'cameraPermission',
+  'locationPermission',
+  'pedometerPermission',
+  'pushPermission',
+] as const;
+
 function failRequestsWhileOffline(device: Device): void {
   const browserFetch = window.fetch.bind(window);
   window.fetch = async (...args) => {
     if (!device.store.getState().isOnline) throw new TypeError('Failed to fetch');
     return browserFetch(...args);
   };
+}
+
+/** A member changes a permission or takes a walk outside the app, and then returns to it. */
+function returnToForegroundAfterChanges(device: Device): void {
+  let timer: number | undefined;
+  device.store.subscribe((state, previousState) => {
+    if (FOREGROUND_FIELDS.every((field) => state[field] === previousState[field])) return;
+    window.clearTimeout(timer);
+    timer = window.setTimeout(
+      () => document.dispatchEvent(new Event('visibilitychange')),
+      FOREGROUND_DELAY_MS,
+    );
+  });
 }
 
 export async function startPhone(): Promise<void> {
@@ -46,6 +69,7 @@ export async function startPhone(): Promise<void> {
 
   document.body.classList.add('phone');
   failRequestsWhileOffline(device);
+  returnToForegroundAfterChanges(device);
   if (textScale !== 1) emulateTextScale(textScale);
   // react-native-web has no openSettings.
   Linking.openSettings = async () => window.alert('A phone opens its Settings app here.');
