@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import Button from '@/components/Button';
+import CelebrationArtwork from '@/components/CelebrationArtwork';
+import Screen from '@/components/Screen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { RootScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
+
+import { getTextGroup } from './itemRules';
+import OrderDetails from './OrderDetails';
+
+/** Has no gradient, tick or clock, so that staff cannot take it for the payment-complete screen. */
+export default function ExchangeCompleteScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ExchangeComplete'>): ReactElement {
+  const { t } = useTranslation();
+  const { order } = route.params;
+  const textGroup = getTextGroup(order.kind);
+  const title = t(`${textGroup}.completeTitle`);
+  useAnnouncement(title);
+
+  return (
+    <Screen footer={<Button label={t('common.done')} onPress={navigation.popToTop} />}>
+      <View style={styles.hero}>
+        <CelebrationArtwork name={order.kind === 'support' ? 'heart' : 'gift'} />
+        <AppText role="heading" variant="headline" align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {t(`${textGroup}.completeMessage`)}
+        </AppText>
+      </View>
+      <OrderDetails order={order} />
+      <AppText variant="secondary" color="textSecondary" align="center">
+        {t('exchange.findAgain')}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.xs, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,15 @@
+import type { ExchangeItem, ItemKind } from '@contract/exchange';
+
+/** The refusal that the server would give, or null if the member can have the item. */
+export function findItemProblem(
+  item: ExchangeItem,
+  balance: number,
+): 'item_sold_out' | 'insufficient_points' | null {
+  if (item.stock === 0) return 'item_sold_out';
+  return item.pricePoints > balance ? 'insufficient_points' : null;
+}
+
+/** The group of translations that words the flow for `kind`. */
+export function getTextGroup(kind: ItemKind): 'exchange.donation' | 'exchange.order' {
+  return kind === 'support' ? 'exchange.donation' : 'exchange.order';
+}
