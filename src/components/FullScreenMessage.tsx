@@ -15,6 +15,7 @@ export default function FullScreenMessage(props: EmptyStateProps): ReactElement 
   return (
     <ScrollView
       aria-modal
+      testID="full-screen-message"
       bounces={false}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
       contentContainerStyle={[styles.content, { paddingTop: insets.top }]}

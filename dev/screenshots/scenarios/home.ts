@@ -1,0 +1,49 @@
+import type { Scenarios } from '../phone';
+
+export const scenarios: Scenarios = {
+  async home(phone, town) {
+    await phone.launch({ member: town.regular, device: { stepCount: 6842 } });
+    await phone.capture();
+    await phone.tap('home.memberCard.title');
+    await phone.capture('member-card');
+  },
+  async 'recent-payment'(phone, town) {
+    phone.rewrite('getHome', (home) => ({
+      ...home,
+      wallet: { points: 100_000, keys: 128 },
+      unreadNoticeCount: 12,
+      recentPayment: {
+        transactionNumber: '482109375516',
+        shopName: '和菓子 さくら堂',
+        amount: 1280,
+        balanceAfter: 100_000,
+        createdAt: home.serverTime,
+      },
+    }));
+    await phone.launch({ member: town.regular });
+  },
+  async loading(phone, town) {
+    phone.hang('getHome');
+    await phone.launch({ member: town.regular });
+  },
+  async error(phone, town) {
+    phone.fail('getHome');
+    await phone.launch({ member: town.regular });
+  },
+  async offline(phone, town) {
+    await phone.launch({ member: town.regular });
+    phone.fail('getHome');
+    await phone.setDevice({ isOnline: false });
+    await phone.capture();
+    await phone.tap('common.retry');
+    await phone.capture('retried');
+    await phone.setDevice({ isOnline: true });
+    await phone.capture('refresh-failed');
+  },
+  async crash(phone, town) {
+    await phone.launch({ member: town.regular });
+    // Without its params, this screen throws while it renders.
+    await phone.navigate('Receipt');
+    await phone.waitFor('common.crash.title');
+  },
+};

@@ -1,0 +1,147 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { formatDigitGroups } from '@/utils/formatNumber';
+import { RECENT_PAYMENT_WINDOW_MS } from '@contract/payments';
+import { payShop } from '@dev/client/members';
+
+import { createMember, creditPoints } from '../support/builders/members';
+import { createShop } from '../support/builders/town';
+import { network, renderApp } from '../support/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('Home', () => {
+  it('shows the balance and the keys from one call', async () => {
+    await renderApp({ member: await createMember({ points: 1280 }) });
+
+    expect(screen.getByText('1,280 P')).toBeOnTheScreen();
+    expect(screen.getByLabelText('0 keys')).toBeOnTheScreen();
+    expect(network.getCallCount('getHome')).toBe(1);
+  });
+
+  it('shows no balance while it loads', async () => {
+    network.holdResponse('getHome');
+
+    await renderApp({ member: await createMember() });
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.queryByText('0 P')).toBeNull();
+  });
+
+  it('loads on Retry after a server error', async () => {
+    network.respondWithStatus('getHome', 503, { times: 1 });
+    await renderApp({ member: await createMember({ points: 500 }) });
+    expect(screen.getByText('Try again later')).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('500 P')).toBeOnTheScreen();
+  });
+
+  it('shows a new credit after a pull to refresh', async () => {
+    const member = await createMember({ points: 500 });
+    await renderApp({ member });
+    await creditPoints(member, 50);
+
+    await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(await screen.findByText('550 P')).toBeOnTheScreen();
+  });
+
+  it('shows a new credit on return to the foreground', async () => {
+    const member = await createMember({ points: 500 });
+    const phone = await renderApp({ member });
+    await phone.sendToBackground();
+    await creditPoints(member, 50);
+
+    await phone.returnToForeground();
+
+    expect(await screen.findByText('550 P')).toBeOnTheScreen();
+  });
+
+  it('keeps the balance, with a warning, when a refresh fails', async () => {
+    const phone = await renderApp({ member: await createMember({ points: 500 }) });
+    network.dropRequest('getHome');
+
+    await phone.returnToForeground();
+
+    expect(screen.getByText('This may be out of date')).toBeOnTheScreen();
+    expect(screen.getByText('500 P')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Pay', 'Pay'],
+    ['History', 'History'],
+    ['Quests', 'Quests'],
+    ['Treasure Box', 'TreasureBox'],
+    ['Surveys', 'Surveys'],
+    ['Shops', 'Shops'],
+    ['Exchange', 'Exchange'],
+  ])('opens %s from its button', async (name, routeName) => {
+    const phone = await renderApp({ member: await createMember() });
+    // The tab bar, which repeats two of the names, comes last.
+    const [button] = screen.getAllByRole('button', { name });
+
+    fireEvent.press(button);
+
+    expect(phone.getRouteName()).toBe(routeName);
+  });
+});
+
+describe('the recent payment', () => {
+  async function renderAfterPayment() {
+    const member = await createMember({ points: 500 });
+    const { receipt } = await payShop(member, await createShop(), 300);
+    return { phone: await renderApp({ member }), receipt };
+  }
+
+  it('reopens its complete screen', async () => {
+    const { phone, receipt } = await renderAfterPayment();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show your payment again' }));
+
+    await phone.waitForRoute('PaymentComplete');
+    expect(screen.getByText(formatDigitGroups(receipt.transactionNumber))).toBeOnTheScreen();
+  });
+
+  it('leaves an open Home after 10 minutes', async () => {
+    await renderAfterPayment();
+    expect(screen.getByText('Show your payment again')).toBeOnTheScreen();
+    const getRealNow = Date.now;
+
+    jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() + RECENT_PAYMENT_WINDOW_MS);
+
+    await waitFor(() => expect(screen.queryByText('Show your payment again')).toBeNull());
+  });
+});
+
+describe('the member card', () => {
+  async function openMemberCard() {
+    const member = await createMember();
+    const phone = await renderApp({ member });
+    fireEvent.press(screen.getByRole('button', { name: 'Member card' }));
+    await phone.waitForRoute('MemberCard');
+    return member;
+  }
+
+  it('shows the member number, and a code that holds only its digits', async () => {
+    const { memberNumber } = await openMemberCard();
+
+    expect(screen.getByText(formatDigitGroups(memberNumber))).toBeOnTheScreen();
+    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(memberNumber);
+  });
+
+  it('keeps the code black on white in the dark theme', async () => {
+    await openMemberCard();
+
+    await act(async () => usePreferencesStore.setState({ theme: 'dark' }));
+
+    expect(screen.UNSAFE_getByType(QRCode).props).toMatchObject({
+      color: '#000000',
+      backgroundColor: '#FFFFFF',
+    });
+  });
+});
