@@ -1,3 +1,9 @@
 import type { ReactElement } from 'react';
 
-export const lotteryRoutes: ReactElement = <></>;
+import { RootStack } from '@/navigation/RootStack';
+
+import TreasureBoxScreen from './TreasureBoxScreen';
+
+export const lotteryRoutes: ReactElement = (
+  <RootStack.Screen name="TreasureBox" component={TreasureBoxScreen} />
+);

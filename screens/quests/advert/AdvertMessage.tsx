@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import Button from '@/components/Button';
+import EmptyState, { type EmptyStateProps } from '@/components/EmptyState';
+import Screen from '@/components/Screen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** Takes the player's place. `children` are the actions above "Back to quests". */
+export default function AdvertMessage({ children, ...stateProps }: EmptyStateProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  useAnnouncement(stateProps.title);
+
+  return (
+    <Screen>
+      <EmptyState {...stateProps}>
+        {children}
+        <Button
+          label={t('quests.advert.back')}
+          variant={children ? 'text' : 'primary'}
+          onPress={navigation.goBack}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
