@@ -6,6 +6,7 @@ import QueryView from '@/components/QueryView';
 import Screen from '@/components/Screen';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
+import ShopNoticesCard from '@screens/notices/ShopNoticesCard';
 
 import ShopDetails from './ShopDetails';
 import { useShopsQuery } from './useShopsQuery';
@@ -42,7 +43,16 @@ export default function ShopDetailScreen({
   return (
     <Screen title={t('shops.detail.title')} footer={payButton} onRefresh={query.refetch}>
       <QueryView query={query}>
-        {() => (shop ? <ShopDetails shop={shop} /> : notFoundState)}
+        {() =>
+          shop ? (
+            <>
+              <ShopDetails shop={shop} />
+              <ShopNoticesCard shopId={shop.id} />
+            </>
+          ) : (
+            notFoundState
+          )
+        }
       </QueryView>
     </Screen>
   );

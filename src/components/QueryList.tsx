@@ -12,6 +12,7 @@ import { spacing } from '@/theme';
 import Banner from './Banner';
 import Button from './Button';
 import QueryView, { type QueryState } from './QueryView';
+import RefreshWarning from './RefreshWarning';
 
 /** The fields that only a `useInfiniteQuery` result has. */
 type Paging = {
@@ -75,11 +76,7 @@ export default function QueryList<Item>({
     <View style={styles.header}>
       {header}
       {query.error && !query.isFetchNextPageError && (
-        <Banner
-          tone="warning"
-          title={t('common.refreshFailed')}
-          message={getErrorMessage(query.error)}
-        />
+        <RefreshWarning isRetrying={query.isFetching} onRetry={query.refetch} />
       )}
     </View>
   );

@@ -5,8 +5,8 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 
-import Banner from './Banner';
 import ErrorState from './ErrorState';
+import RefreshWarning from './RefreshWarning';
 import SkeletonList from './SkeletonList';
 
 /** The part of a TanStack Query result that decides which state shows. */
@@ -35,13 +35,7 @@ export default function QueryView<Data>({
   if (query.data !== undefined) {
     return (
       <>
-        {query.error && (
-          <Banner
-            tone="warning"
-            title={t('common.refreshFailed')}
-            message={getErrorMessage(query.error)}
-          />
-        )}
+        {query.error && <RefreshWarning isRetrying={query.isFetching} onRetry={query.refetch} />}
         {children(query.data)}
       </>
     );

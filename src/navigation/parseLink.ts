@@ -1,3 +1,4 @@
+import { NOTICE_LINK_PREFIX } from '@contract/notices';
 import { PAYMENT_LINK_PREFIX } from '@contract/payments';
 
 import type { RootStackParamList } from './routes';
@@ -8,7 +9,6 @@ export type LinkedRoute = {
   [Name in LinkedRouteName]: { name: Name; params: RootStackParamList[Name] };
 }[LinkedRouteName];
 
-const NOTICE_LINK_PREFIX = 'machikagi://notices/';
 const HISTORY_LINK = 'machikagi://history';
 
 /** The route that `url` opens, or null. The server checks the token or id, and says what is wrong. */

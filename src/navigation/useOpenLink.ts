@@ -1,5 +1,5 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 
 import { parseLink } from './parseLink';
 
@@ -8,16 +8,19 @@ import { parseLink } from './parseLink';
  * replaces everything above the tabs, so that no amount or dialog of another shop stays open.
  */
 export function useOpenLink(): (url: string) => void {
-  const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
 
   return useCallback(
     (url) => {
       const route = parseLink(url);
-      if (!route) return;
-      navigation.dispatch((state) =>
-        CommonActions.reset({ ...state, index: 1, routes: [...state.routes.slice(0, 1), route] }),
-      );
+      const state = container?.getRootState();
+      if (!route || !state) return;
+      const routes = [...state.routes.slice(0, 1), route];
+      container?.dispatch({
+        ...CommonActions.reset({ ...state, index: 1, routes }),
+        target: state.key,
+      });
     },
-    [navigation],
+    [container],
   );
 }

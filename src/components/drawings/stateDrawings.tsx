@@ -8,9 +8,9 @@ export const stateDrawings = {
     shapes: (
       <>
         <Path d="M18 46a12 12 0 0 1-1-24 16 16 0 0 1 30-2 13 13 0 0 1 0 26z" fill={palette.white} />
-        <Circle cx="44" cy="45" r="12" fill={palette.coral} />
-        <Path d="M39.5 40.5l9 9M48.5 40.5l-9 9" stroke={palette.white} />
-        <Path d="M24 29v2M35 29v2M26 38c2-2 4-2 6-1" />
+        <Circle cx="47" cy="46" r="12" fill={palette.coral} />
+        <Path d="M43 42l8 8M51 42l-8 8" stroke={palette.white} />
+        <Path d="M21 29v2M31 29v2M23 38c2-2 4-2 6 0" />
       </>
     ),
   },
