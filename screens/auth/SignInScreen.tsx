@@ -42,7 +42,7 @@ export default function SignInScreen({ navigation }: RootScreenProps<'SignIn'>):
 
   return (
     <Screen hasLightStatusBar contentStyle={styles.content}>
-      <SignInHero isCompact={isShortScreen || Boolean(signOutRefusal ?? signIn.error)} />
+      <SignInHero isCompact={isShortScreen || Boolean(signOutRefusal)} />
       <View style={styles.form}>
         {signOutRefusal && <RefusalBanner refusal={signOutRefusal} />}
         <EmailField

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RootStack } from '@/navigation/RootStack';
+import { signInCodeRoute } from '@screens/account/SignInCodeRoute';
 
 import ForgotPasswordScreen from './ForgotPasswordScreen';
 import SignInScreen from './SignInScreen';
@@ -11,5 +12,6 @@ export const authRoutes: ReactElement = (
     <RootStack.Screen name="SignIn" component={SignInScreen} />
     <RootStack.Screen name="SignUp" component={SignUpScreen} />
     <RootStack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+    {signInCodeRoute}
   </>
 );

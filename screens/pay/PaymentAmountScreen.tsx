@@ -10,9 +10,9 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useWallet } from '@/hooks/useWallet';
 import type { RootScreenProps } from '@/navigation/routes';
 import { radii } from '@/theme';
+import { isRefusedFor } from '@/utils/isRefusedFor';
 import { qrTokenSchema } from '@contract/payments';
 import { getRefusalMessage } from '@contract/refusals';
-import { RefusedError } from '@services/apiClient';
 
 import PaymentForm from './PaymentForm';
 
@@ -34,10 +34,7 @@ export default function PaymentAmountScreen({
   const isWellFormed = qrTokenSchema.safeParse(qrToken).success;
   const lookup = useApiQuery('getShopByQrToken', { qrToken }, { enabled: isWellFormed });
 
-  const isUnknownShop =
-    lookup.error instanceof RefusedError && lookup.error.details.reason === 'not_member_shop';
-
-  if (!isWellFormed || isUnknownShop) {
+  if (!isWellFormed || isRefusedFor(lookup.error, 'not_member_shop')) {
     return (
       <Screen title={t('pay.scan.title')}>
         <EmptyState

@@ -1,5 +1,6 @@
 import { getRefusalMessage, type RefusalReason } from '@contract/refusals';
 
+import type { DemoTown } from '../../demoTown/demoTown';
 import logins from '../../logins.json';
 import type { Phone, Scenarios } from '../phone';
 
@@ -8,9 +9,9 @@ async function fillLogin(phone: Phone, password: string): Promise<void> {
   await phone.fill('auth.password', password);
 }
 
-async function launchRefused(phone: Phone, reason: RefusalReason): Promise<void> {
+async function launchRefused(phone: Phone, town: DemoTown, reason: RefusalReason): Promise<void> {
   phone.refuse('getHome', { reason, message: getRefusalMessage(reason, phone.locale) });
-  await phone.launch({ member: 'member' });
+  await phone.launch({ member: town.member });
   await phone.waitFor('auth.signIn.submit');
 }
 
@@ -27,8 +28,8 @@ export const scenarios: Scenarios = {
     await phone.tap('auth.signIn.submit');
     await phone.capture('busy');
   },
-  moved: (phone) => launchRefused(phone, 'session_replaced'),
-  frozen: (phone) => launchRefused(phone, 'account_frozen'),
+  moved: (phone, town) => launchRefused(phone, town, 'session_replaced'),
+  frozen: (phone, town) => launchRefused(phone, town, 'account_frozen'),
   async 'sign-up'(phone) {
     await phone.launch();
     await phone.tap('auth.signIn.signUp');

@@ -1,6 +1,7 @@
 import { formatPoints } from '@/utils/formatNumber';
 import type { Shop } from '@contract/shops';
 
+import type { DemoTown } from '../../demoTown/demoTown';
 import type { DeviceState } from '../../standIns/device';
 import type { Phone, Scenarios } from '../phone';
 
@@ -19,17 +20,26 @@ const SHOP: Shop = {
   hours: '',
 };
 
-async function openScanner(phone: Phone, device?: Partial<DeviceState>): Promise<void> {
-  await phone.launch({ member: 'member', device });
+async function openScanner(
+  phone: Phone,
+  town: DemoTown,
+  device?: Partial<DeviceState>,
+): Promise<void> {
+  await phone.launch({ member: town.member, device });
   await phone.navigate('Tabs', { screen: 'Pay' });
 }
 
 /** Answers in place of the server, so that no scenario changes the demo member's balance. */
-async function openAmountForm(phone: Phone, shopName: string, points: number): Promise<void> {
+async function openAmountForm(
+  phone: Phone,
+  town: DemoTown,
+  shopName: string,
+  points: number,
+): Promise<void> {
   const wallet = { points, keys: 0 };
   phone.rewrite('getHome', (home) => ({ ...home, wallet }));
   phone.respond('getShopByQrToken', { shop: { ...SHOP, name: shopName }, wallet });
-  await phone.launch({ member: 'member' });
+  await phone.launch({ member: town.member });
   await phone.navigate('PaymentAmount', { qrToken: QR_TOKEN });
 }
 
@@ -37,9 +47,14 @@ async function enterAmount(phone: Phone, amount: number): Promise<void> {
   for (const digit of String(amount)) await phone.tapText(digit);
 }
 
-async function capturePayment(phone: Phone, shopName: string, amount: number): Promise<void> {
+async function capturePayment(
+  phone: Phone,
+  town: DemoTown,
+  shopName: string,
+  amount: number,
+): Promise<void> {
   const balanceAfter = 11_200;
-  await openAmountForm(phone, shopName, amount + balanceAfter);
+  await openAmountForm(phone, town, shopName, amount + balanceAfter);
   await enterAmount(phone, amount);
   await phone.capture('amount');
   await phone.tap('pay.amount.confirm');
@@ -54,16 +69,16 @@ async function capturePayment(phone: Phone, shopName: string, amount: number): P
   await phone.capture('complete');
 }
 
-async function submitPayment(phone: Phone): Promise<void> {
-  await openAmountForm(phone, SHOP.name, 500);
+async function submitPayment(phone: Phone, town: DemoTown): Promise<void> {
+  await openAmountForm(phone, town, SHOP.name, 500);
   await enterAmount(phone, 300);
   await phone.tap('pay.amount.confirm');
   await phone.tap('pay.confirm.submit', { amount: formatPoints(300) });
 }
 
 export const scenarios: Scenarios = {
-  async scan(phone) {
-    await openScanner(phone);
+  async scan(phone, town) {
+    await openScanner(phone, town);
     await phone.capture('camera');
     await phone.tap('pay.scan.torchOn');
     await phone.scanCode('https://example.jp/menu');
@@ -76,11 +91,12 @@ export const scenarios: Scenarios = {
     await phone.tap('pay.code.submit');
     await phone.capture('unknown-shop');
   },
-  'scan-permission': (phone) => openScanner(phone, { cameraPermission: 'undetermined' }),
-  'scan-blocked': (phone) => openScanner(phone, { cameraPermission: 'blocked' }),
-  'scan-failed': (phone) => openScanner(phone, { isCameraAvailable: false }),
-  async lookup(phone) {
-    await phone.launch({ member: 'member' });
+  'scan-permission': (phone, town) =>
+    openScanner(phone, town, { cameraPermission: 'undetermined' }),
+  'scan-blocked': (phone, town) => openScanner(phone, town, { cameraPermission: 'blocked' }),
+  'scan-failed': (phone, town) => openScanner(phone, town, { isCameraAvailable: false }),
+  async lookup(phone, town) {
+    await phone.launch({ member: town.member });
     phone.fail('getShopByQrToken');
     await phone.navigate('PaymentAmount', { qrToken: QR_TOKEN });
     await phone.capture('error');
@@ -88,22 +104,22 @@ export const scenarios: Scenarios = {
     await phone.tap('common.retry');
     await phone.capture('loading');
   },
-  async amount(phone) {
-    await openAmountForm(phone, SHOP.name, 200);
+  async amount(phone, town) {
+    await openAmountForm(phone, town, SHOP.name, 200);
     await phone.capture('empty');
     await enterAmount(phone, 250);
     await phone.capture('not-enough');
   },
-  payment: (phone) => capturePayment(phone, SHOP.name, 1_280),
-  'payment-largest': (phone) => capturePayment(phone, LONG_SHOP_NAME, 100_000),
-  async 'payment-busy'(phone) {
+  payment: (phone, town) => capturePayment(phone, town, SHOP.name, 1_280),
+  'payment-largest': (phone, town) => capturePayment(phone, town, LONG_SHOP_NAME, 100_000),
+  async 'payment-busy'(phone, town) {
     phone.hang('createPayment');
-    await submitPayment(phone);
+    await submitPayment(phone, town);
   },
-  async pending(phone) {
+  async pending(phone, town) {
     phone.fail('createPayment');
     phone.fail('resolvePendingRequest');
-    await submitPayment(phone);
+    await submitPayment(phone, town);
     await phone.capture('unknown');
     phone.restore('resolvePendingRequest');
     await phone.tap('common.retry');
