@@ -6,11 +6,11 @@ import * as logger from 'firebase-functions/logger';
 
 import type { Dependencies } from '../core/dependencies';
 import { getRefusalText, Refusal, toHttpsError } from '../core/refusal';
+import { createDocumentationRouter } from '../documentation/documentationRouter';
 import { readUpload } from '../import/readUpload';
 import { RawResponse, type AdminRoute } from './adminRoute';
 import { adminRoutes } from './adminRoutes';
 import { authenticateOperator } from './authenticateOperator';
-import { createDocumentationRouter } from './documentationRouter';
 
 function getLocale(request: Request): Locale {
   return request.acceptsLanguages('ja', 'en') === 'en' ? 'en' : 'ja';

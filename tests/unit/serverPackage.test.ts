@@ -1,0 +1,12 @@
+import { readFileSync } from 'node:fs';
+
+import functionsPackage from '../../functions/package.json';
+
+test.each(Object.entries(functionsPackage.dependencies))(
+  'deploys the version of %s that the tests ran with',
+  (name, deployedVersion) => {
+    const installedPackage = JSON.parse(readFileSync(`node_modules/${name}/package.json`, 'utf8'));
+
+    expect(deployedVersion).toBe(installedPackage.version);
+  },
+);
