@@ -9,7 +9,11 @@ async function getPosition(): Promise<PositionResult> {
 
   // The default accuracy is about 100 m, which is at the limit for a check-in. The request has no
   // timeout of its own, and rejects when the phone cannot get a fix.
-  const request = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+  const request = Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.High,
+    // The position is read repeatedly, so Android's dialog would reopen for a member who declines.
+    mayShowUserSettingsDialog: false,
+  });
   const location = await withTimeout(request).catch(() => null);
   if (!location) return { status: 'unavailable' };
 

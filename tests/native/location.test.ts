@@ -26,14 +26,17 @@ test.each(PERMISSION_CASES)('reads the answer to the prompt as %s', async (state
   expect(await nativeLocation.requestPermission()).toBe(state);
 });
 
-test('returns a high-accuracy position', async () => {
+test('returns a high-accuracy position without a system dialog', async () => {
   setFix(12);
 
   expect(await nativeLocation.getPosition()).toEqual({
     status: 'located',
     position: { lat: 34.35, lng: 134.05, accuracyM: 12 },
   });
-  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith({ accuracy: 4 });
+  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith({
+    accuracy: 4,
+    mayShowUserSettingsDialog: false,
+  });
 });
 
 test('reports that location is switched off', async () => {
