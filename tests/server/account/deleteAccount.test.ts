@@ -96,6 +96,7 @@ it("keeps the uid only in the tombstone and the ledger's records", async () => {
   await deleteAccount(member);
 
   expect(await findCollectionsContaining(member.uid)).toEqual([
+    'eventCredits',
     'idempotencyRecords',
     'ledgerRows',
     'memberNumbers',
@@ -160,13 +161,11 @@ describe('the tombstone', () => {
   });
 
   it('refuses a refund', async () => {
-    const refund = {
-      transactionNumber: receipt.transactionNumber,
-      amount: 100,
-      reason: 'Returned',
-    };
+    const path = `/v1/payments/${receipt.transactionNumber}/refunds`;
 
-    await expect(callAsTown('POST', '/v1/refunds', refund)).rejects.toMatchObject({
+    await expect(
+      callAsTown('POST', path, { amount: 100, reason: 'Returned' }),
+    ).rejects.toMatchObject({
       reason: 'account_deleted',
     });
   });

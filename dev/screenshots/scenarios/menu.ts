@@ -1,0 +1,32 @@
+import type { Scenarios } from '../phone';
+
+export const scenarios: Scenarios = {
+  async menu(phone, town) {
+    await phone.launch({ member: town.regular });
+    await phone.navigate('Tabs', { screen: 'Menu' });
+    await phone.capture('top');
+    await phone.scrollToEnd();
+    await phone.capture('end');
+    phone.fail('endSession');
+    await phone.tap('menu.signOut.label');
+    await phone.capture('sign-out');
+    await phone.tap('menu.signOut.label');
+    await phone.capture('sign-out-failed');
+  },
+  async settings(phone, town) {
+    await phone.launch({ member: town.regular });
+    await phone.navigate('Language');
+    await phone.capture('language');
+    await phone.navigate('Theme');
+    await phone.capture('theme');
+  },
+  async support(phone, town) {
+    await phone.launch({ member: town.regular });
+    await phone.navigate('Help');
+    await phone.capture('help');
+    await phone.scrollToEnd();
+    await phone.capture('help-end');
+    await phone.navigate('Contact');
+    await phone.capture('contact');
+  },
+};
