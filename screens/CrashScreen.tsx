@@ -1,5 +1,4 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
 import Button from '@/components/Button';
@@ -9,7 +8,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 /** Replaces the app after a rendering error. Retry mounts it again from the saved sign-in. */
 export default function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
-  useEffect(() => hideSplashScreen(), []);
 
   return (
     <FullScreenMessage

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useTheme } from '@/hooks/useTheme';
 import { shadows, spacing } from '@/theme';
 import type { Shop } from '@contract/shops';
 
@@ -11,6 +12,7 @@ type SelectedShopsProps = { shops: Shop[] };
 
 /** The cards of a tapped pin, over the bottom of the map. Shops in one building scroll sideways. */
 export default function SelectedShops({ shops }: SelectedShopsProps): ReactElement {
+  const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const paddingBottom = useBottomInset();
   // With several shops, the edge of the next card shows.
@@ -23,7 +25,10 @@ export default function SelectedShops({ shops }: SelectedShopsProps): ReactEleme
       data={shops}
       keyExtractor={(shop) => shop.id}
       renderItem={({ item }) => (
-        <ShopCard shop={item} style={[styles.card, { width: cardWidth }]} />
+        <ShopCard
+          shop={item}
+          style={[styles.card, { width: cardWidth, borderColor: colors.primary }]}
+        />
       )}
       style={styles.list}
       contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -34,5 +39,5 @@ export default function SelectedShops({ shops }: SelectedShopsProps): ReactEleme
 const styles = StyleSheet.create({
   list: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   content: { gap: spacing.sm, padding: spacing.md },
-  card: { boxShadow: shadows.floating },
+  card: { borderWidth: 1, boxShadow: shadows.floating },
 });

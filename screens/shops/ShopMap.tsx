@@ -66,7 +66,7 @@ export default function ShopMap({ shops }: ShopMapProps): ReactElement {
       lng: shop.lng,
       accessibilityLabel: shop.name,
       icon: <ShopPin genre={shop.genre} isSelected={isSelected} />,
-      onPress: () => setSelectedShops([shop]),
+      onPress: () => setSelectedShops(isSelected ? [] : [shop]),
     };
   };
 

@@ -10,7 +10,7 @@ export type Cluster = Coordinates & { clusterId: number; shopCount: number };
 
 // At zoom level 0 the world is one tile wide, and each level doubles it.
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 46;
 
 /** Shops that still overlap at this level share a building, and zooming cannot separate them. */
 const MAX_ZOOM = 18;
@@ -42,7 +42,7 @@ export function listPins(
   return index
     .getClusters(
       [lng - lngDelta, lat - latDelta, lng + lngDelta, lat + latDelta],
-      Math.min(Math.round(zoom), MAX_ZOOM),
+      Math.min(Math.floor(zoom), MAX_ZOOM),
     )
     .map(({ properties, geometry }) => {
       if (!('cluster' in properties)) return properties.shop;
@@ -68,7 +68,8 @@ export function getExpansionRegion(
 ): MapRegion | null {
   const zoom = index.getClusterExpansionZoom(cluster.clusterId);
   if (zoom > MAX_ZOOM) return null;
-  const lngDelta = (360 / 2 ** zoom) * (mapWidth / TILE_SIZE);
+  // Half a level further in, so that the region that the map reports cannot round down a level.
+  const lngDelta = (360 / 2 ** (zoom + 0.5)) * (mapWidth / TILE_SIZE);
   // A map fits both spans, so a small `latDelta` lets the width decide the zoom level.
   return { lat: cluster.lat, lng: cluster.lng, lngDelta, latDelta: lngDelta / 4 };
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '@/theme';
 
@@ -15,15 +15,23 @@ export type EmptyStateProps = {
   children?: ReactNode;
 };
 
+const MAX_ARTWORK_SIZE = 124;
+
 export default function EmptyState({
   artwork = 'empty',
   title,
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const { height } = useWindowDimensions();
+
   return (
     <View style={styles.state}>
-      <ArtworkTile name={artwork} size={124} style={styles.artwork} />
+      <ArtworkTile
+        name={artwork}
+        size={Math.min(height * 0.15, MAX_ARTWORK_SIZE)}
+        style={styles.artwork}
+      />
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>
@@ -44,7 +52,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.md,
   },
   artwork: { marginBottom: spacing.sm, borderRadius: radii.round },
   actions: { width: '100%', maxWidth: 320, gap: spacing.md, marginTop: spacing.md },

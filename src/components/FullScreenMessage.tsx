@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,10 +8,11 @@ import { useTheme } from '@/hooks/useTheme';
 import EmptyState, { type EmptyStateProps } from './EmptyState';
 import TownArtwork from './TownArtwork';
 
-/** A message that replaces the whole app. It needs no navigator around it. */
+/** A message that replaces the whole app. It can show before the first screen does. */
 export default function FullScreenMessage(props: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useEffect(() => hideSplashScreen(), []);
 
   return (
     <ScrollView

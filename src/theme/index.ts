@@ -15,7 +15,7 @@ const fixedColors = {
   sparkle: '#FFE066',
   /** A translucent panel on a gradient. */
   glass: 'rgba(255, 255, 255, 0.12)',
-  scrim: 'rgba(12, 16, 32, 0.6)',
+  scrim: 'rgba(4, 6, 12, 0.62)',
   badge: '#D32F2F',
   keyPill: '#FFFBE6',
   keyPillBorder: '#FFE066',

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { formatDigitGroups } from '@/utils/formatNumber';
 import { HISTORY_PAGE_SIZE } from '@contract/ledger';
@@ -78,39 +78,58 @@ describe('the list', () => {
 });
 
 describe('paging', () => {
-  /** One credit of 1,000, then payments of 1, 2, 3 and so on that fill the first page. */
-  async function openHistoryWithTwoPages() {
+  /**
+   * A credit of 1,000, then payments of 1, 2, 3 and so on that fill the first page. The viewport in
+   * Jest reaches the end of that page, so the list requests the second one as soon as it loads.
+   */
+  async function openHistoryAndHoldSecondPage() {
     const member = await createMember({ points: 1000 });
     const shop = await createShop();
-    for (let amount = 1; amount <= HISTORY_PAGE_SIZE; amount += 1)
+    for (let amount = 1; amount <= HISTORY_PAGE_SIZE; amount += 1) {
       await payShop(member, shop, amount);
-    return { member, shop, phone: await openHistory(member) };
+    }
+    const firstPage = network.holdResponse('listHistory');
+    const phone = await openHistory(member);
+    const secondPage = network.holdRequest('listHistory');
+    await firstPage.release();
+    await waitFor(() => expect(network.getCallCount('listHistory')).toBe(2));
+    return { member, shop, phone, secondPage };
   }
 
-  // The list draws only the rows near its viewport, so these read the items that it was given.
+  // The list draws only the rows near its viewport, so this reads the items that it was given.
   function getLoadedAmounts() {
     return screen.UNSAFE_getByType(FlashList).props.data.map(({ row }) => row.amount);
   }
 
   it('neither repeats nor skips a row after a payment between two pages', async () => {
-    const { member, shop, phone } = await openHistoryWithTwoPages();
-    const firstPage = getLoadedAmounts();
+    const { member, shop, phone, secondPage } = await openHistoryAndHoldSecondPage();
+    const firstPageAmounts = getLoadedAmounts();
     await payShop(member, shop, 99);
 
-    await pressAndWait(phone, 'button', 'Show more');
+    await secondPage.release();
+    await phone.waitForIdle();
 
-    expect(firstPage).toHaveLength(HISTORY_PAGE_SIZE);
-    expect(getLoadedAmounts()).toEqual([...firstPage, 1000]);
+    expect(firstPageAmounts).toHaveLength(HISTORY_PAGE_SIZE);
+    expect(getLoadedAmounts()).toEqual([...firstPageAmounts, 1000]);
   });
 
   it('keeps the loaded rows when the next page fails', async () => {
-    const { phone } = await openHistoryWithTwoPages();
-    network.dropRequest('listHistory');
+    const { secondPage } = await openHistoryAndHoldSecondPage();
+
+    secondPage.disconnect();
+
+    expect(await screen.findByText('Try again later')).toBeOnTheScreen();
+    expect(getLoadedAmounts()).toHaveLength(HISTORY_PAGE_SIZE);
+  });
+
+  it('loads a failed page on "Show more"', async () => {
+    const { phone, secondPage } = await openHistoryAndHoldSecondPage();
+    secondPage.disconnect();
+    await screen.findByText('Try again later');
 
     await pressAndWait(phone, 'button', 'Show more');
 
-    expect(screen.getByText('Try again later')).toBeOnTheScreen();
-    expect(getLoadedAmounts()).toHaveLength(HISTORY_PAGE_SIZE);
+    expect(getLoadedAmounts()).toHaveLength(HISTORY_PAGE_SIZE + 1);
   });
 });
 

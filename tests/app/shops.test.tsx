@@ -99,6 +99,15 @@ describe('the map', () => {
     expect(getListedNames()).toEqual(['East']);
   });
 
+  it('closes the card on a second tap of its pin', async () => {
+    await openMap([{ name: 'Sakura Sweets' }]);
+    fireEvent.press(screen.getByTestId('map-marker'));
+
+    fireEvent.press(screen.getByTestId('map-marker'));
+
+    expect(getListedNames()).toEqual([]);
+  });
+
   it('zooms into a tapped cluster', async () => {
     await openMap([
       { name: 'Bakery', lng: 137.8 },
