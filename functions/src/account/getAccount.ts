@@ -1,17 +1,14 @@
 import type { Handler } from '../core/callContext';
 import { firestore } from '../database/firestore';
-import { orders } from '../exchange/orders';
+import { countAwaitingPickup } from '../exchange/orders';
 import { requireWallet, wallets } from '../ledger/wallets';
 import { readMemberDocuments } from '../sessions/memberAccess';
 import { getLastDigits } from '../sms/phoneNumbers';
 
 export const getAccount: Handler<'getAccount'> = async (_input, { caller }) => {
-  const openOrders = orders
-    .where('memberId', '==', caller.uid)
-    .where('status', '==', 'awaiting_pickup');
-  const [{ user, wallet }, orderCount] = await Promise.all([
+  const [{ user, wallet }, openOrderCount] = await Promise.all([
     readMemberDocuments(firestore, caller, { wallet: wallets.doc(caller.uid) }),
-    openOrders.count().get(),
+    countAwaitingPickup(caller.uid),
   ]);
   return {
     email: user.email,
@@ -19,6 +16,6 @@ export const getAccount: Handler<'getAccount'> = async (_input, { caller }) => {
     createdAt: user.createdAt,
     phoneLastDigits: user.phoneE164 && getLastDigits(user.phoneE164),
     wallet: requireWallet(wallet),
-    openOrderCount: orderCount.data().count,
+    openOrderCount,
   };
 };

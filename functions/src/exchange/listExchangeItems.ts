@@ -4,24 +4,21 @@ import { readQuery } from '../database/readDocuments';
 import { requireWallet, wallets } from '../ledger/wallets';
 import { readMemberDocuments } from '../sessions/memberAccess';
 import { activeExchangeItems, MAX_ACTIVE_ITEM_COUNT } from './exchangeItems';
-import { orders } from './orders';
+import { countAwaitingPickup } from './orders';
 
 /** The items are not cached, because every sale changes their stock. */
 export const listExchangeItems: Handler<'listExchangeItems'> = async (_input, { caller }) => {
-  const ordersAwaitingPickup = orders
-    .where('memberId', '==', caller.uid)
-    .where('status', '==', 'awaiting_pickup');
-  const [{ wallet }, items, orderCount] = await Promise.all([
+  const [{ wallet }, items, awaitingPickupCount] = await Promise.all([
     readMemberDocuments(firestore, caller, { wallet: wallets.doc(caller.uid) }),
     readQuery(activeExchangeItems.orderBy('pricePoints').limit(MAX_ACTIVE_ITEM_COUNT)),
-    ordersAwaitingPickup.count().get(),
+    countAwaitingPickup(caller.uid),
   ]);
   return {
     items: [
       ...items.filter(({ stock }) => stock !== 0),
       ...items.filter(({ stock }) => stock === 0),
     ],
-    awaitingPickupCount: orderCount.data().count,
+    awaitingPickupCount,
     wallet: requireWallet(wallet),
   };
 };

@@ -12,3 +12,8 @@ export type OrderRecord = z.infer<typeof orderRecordSchema>;
 
 /** Keyed by the transaction number of the ledger row. Donations are orders too. */
 export const orders = defineCollection('orders', orderRecordSchema);
+
+export async function countAwaitingPickup(memberId: string): Promise<number> {
+  const query = orders.where('memberId', '==', memberId).where('status', '==', 'awaiting_pickup');
+  return (await query.count().get()).data().count;
+}
