@@ -5,16 +5,9 @@ import { callAdmin, createRecord } from '../client/admin';
 import { callFunction } from '../client/callables';
 import { resetClock, updateStandInState } from '../client/control';
 import { checkInAtSpot, openTreasureBox, watchAdvert } from '../client/quests';
+import { ADVERT_DURATION_SECONDS, DEMO_ADVERTS } from './demoAdverts';
 import { DEMO_SPOTS } from './demoSpots';
 import { setDemoClock, type DemoTown } from './demoTown';
-
-const ADVERT_DURATION_SECONDS = 8;
-
-const ADVERTS = [
-  { sponsorName: '和菓子 さくら堂', fileName: 'advert-sweets.mp4' },
-  { sponsorName: '喫茶 こもれび', fileName: 'advert-cafe.mp4' },
-  { sponsorName: '日帰り温泉 星見の湯', fileName: 'advert-hot-spring.mp4' },
-];
 
 const PRIZES = [
   { points: 500, weight: 1 },
@@ -28,10 +21,10 @@ const RANDOM_INTS = [1, 999, 50];
 
 async function seedContent({ townOperator, mediaUrl }: DemoTown): Promise<Spot[]> {
   await callAdmin(townOperator, 'PUT', '/v1/prizes', { prizes: PRIZES });
-  for (const { sponsorName, fileName } of ADVERTS) {
+  for (const { id, sponsorName } of DEMO_ADVERTS) {
     await createRecord(townOperator, '/v1/adverts', {
       sponsorName,
-      videoUrl: `${mediaUrl}/${fileName}`,
+      videoUrl: `${mediaUrl}/${id}.mp4`,
       durationSeconds: ADVERT_DURATION_SECONDS,
     });
   }
