@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import Button from '@/components/Button';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useReconnect } from '@/hooks/useReconnect';
 import { useTranslation } from '@/hooks/useTranslation';
 import { playHaptic } from '@/utils/haptics';
@@ -13,7 +14,6 @@ import { QUESTS_QUERY_KEY } from '../useQuestsQuery';
 import AdvertMessage from './AdvertMessage';
 import AdvertReward from './AdvertReward';
 import LeaveDialog from './LeaveDialog';
-import { useLeaveGuard } from './useLeaveGuard';
 
 type AdvertClaimProps = { advertPlaybackId: string; onRestart: () => void };
 

@@ -6,6 +6,7 @@ import ArtworkTile from '@/components/ArtworkTile';
 import IconButton from '@/components/IconButton';
 import ProgressBar from '@/components/ProgressBar';
 import { useServices } from '@/contexts/ServicesContext';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
@@ -13,7 +14,6 @@ import type { Advert } from '@contract/quests';
 
 import AdvertFrame from './AdvertFrame';
 import LeaveDialog from './LeaveDialog';
-import { useLeaveGuard } from './useLeaveGuard';
 
 type AdvertPlayerProps = { advert: Advert; onEnd: () => void; onError: () => void };
 

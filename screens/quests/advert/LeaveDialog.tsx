@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import Button from '@/components/Button';
 import Dialog from '@/components/Dialog';
+import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTranslation } from '@/hooks/useTranslation';
-
-import type { LeaveGuard } from './useLeaveGuard';
 
 type LeaveDialogProps = { guard: LeaveGuard; title: string; message: string; stayLabel: string };
 

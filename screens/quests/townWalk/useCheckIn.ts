@@ -7,7 +7,7 @@ import type { RefusalDetails } from '@contract/refusals';
 import { RefusedError } from '@services/apiClient';
 import { createIdempotencyKey } from '@services/idempotencyKey';
 
-import { QUESTS_QUERY_KEY, type Quests } from '../useQuestsQuery';
+import { QUESTS_QUERY_KEY } from '../useQuestsQuery';
 import type { PositionReading } from './usePosition';
 
 export type CheckInOutcome =
@@ -45,17 +45,10 @@ export function useCheckIn(requestPosition: () => Promise<PositionReading>): Che
     }
   }
 
-  function handleOutcome({ status }: CheckInOutcome, { spot }: CheckInAttempt): void {
+  function handleOutcome({ status }: CheckInOutcome): void {
     playHaptic(status === 'completed' ? 'success' : 'error');
-    if (status === 'completed') {
-      queryClient.setQueryData<Quests>(
-        QUESTS_QUERY_KEY,
-        (quests) =>
-          quests && { ...quests, checkedInSpotIds: [...quests.checkedInSpotIds, spot.id] },
-      );
-    } else if (status === 'refused' || status === 'unknown') {
-      void queryClient.invalidateQueries({ queryKey: QUESTS_QUERY_KEY });
-    }
+    const wasSent = status === 'completed' || status === 'refused' || status === 'unknown';
+    if (wasSent) void queryClient.invalidateQueries({ queryKey: QUESTS_QUERY_KEY });
   }
 
   const mutation = useMutation({ mutationFn: sendCheckIn, onSuccess: handleOutcome });
