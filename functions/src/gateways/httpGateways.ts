@@ -7,7 +7,7 @@ export type GatewayEndpoint = { url: string; token: string };
 // Shorter than the app's request timeout, so that the app receives the failure.
 const GATEWAY_TIMEOUT_MS = 7_000;
 
-const pushResponseSchema = z.object({ invalidTokens: z.array(z.string()).default([]) });
+const pushResponseSchema = z.object({ invalidTokens: z.array(z.string()) });
 
 async function postJson(endpoint: GatewayEndpoint, body: object): Promise<Response> {
   const response = await fetch(endpoint.url, {
@@ -34,7 +34,9 @@ export function createPushGateway(getEndpoint: () => GatewayEndpoint): PushGatew
   return {
     async send(messages) {
       const response = await postJson(getEndpoint(), { messages });
-      return pushResponseSchema.parse(await response.json());
+      // The gateway has accepted the messages. Rejecting an unreadable body would send them again.
+      const body: unknown = await response.json().catch(() => null);
+      return pushResponseSchema.safeParse(body).data ?? { invalidTokens: [] };
     },
   };
 }

@@ -1,7 +1,7 @@
 import { callAdmin } from '@dev/client/admin';
 import { callFunction } from '@dev/client/callables';
 import { runSchedules, setClock } from '@dev/client/control';
-import functions from '@dev/functions';
+import functions from '@dev/functions/index';
 import { auditLog } from '@functions/admin/auditLog';
 import { readQuery } from '@functions/database/readDocuments';
 
