@@ -27,7 +27,7 @@ export default function ShopCard({ shop, style }: ShopCardProps): ReactElement {
     >
       <GenreTile genre={shop.genre} />
       <View style={styles.texts}>
-        <AppText testID="shop-name" variant="heading" numberOfLines={3}>
+        <AppText testID="shop-name" variant="heading">
           {shop.name}
         </AppText>
         <View style={styles.details}>

@@ -15,11 +15,12 @@ export type ShopIndex = {
   genres: Genre[];
 };
 
-/** Removes the differences of case, character width, and hiragana versus katakana. */
+/** Removes the differences of case, character width, kind of dash, and hiragana versus katakana. */
 function foldText(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
+    .replace(/[‐–—―−ー]/g, '-')
     .replace(/[ぁ-ゖ]+/g, (hiragana) => toKatakana(hiragana));
 }
 

@@ -1,6 +1,6 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import ConfirmDialog from './ConfirmDialog';
@@ -13,25 +13,18 @@ type DiscardGuardProps = {
 /** Asks before the back button, the back gesture or a link closes a screen with unsaved input. */
 export default function DiscardGuard({ hasUnsavedInput }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
-
-  const handleDiscard = () => {
-    setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
-  };
+  const guard = useLeaveGuard(hasUnsavedInput);
 
   return (
     <ConfirmDialog
-      isVisible={blockedAction !== null}
+      isVisible={guard.isBlocking}
       title={t('common.discard.title')}
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       confirmVariant="danger"
       cancelLabel={t('common.discard.cancel')}
-      onConfirm={handleDiscard}
-      onCancel={() => setBlockedAction(null)}
+      onConfirm={guard.allowAction}
+      onCancel={guard.cancelAction}
     />
   );
 }

@@ -89,11 +89,11 @@ describe('paging', () => {
       await payShop(member, shop, amount);
     }
     const firstPage = network.holdResponse('listHistory');
-    const phone = await openHistory(member);
+    await openHistory(member);
     const secondPage = network.holdRequest('listHistory');
     await firstPage.release();
     await waitFor(() => expect(network.getCallCount('listHistory')).toBe(2));
-    return { member, shop, phone, secondPage };
+    return { member, shop, secondPage };
   }
 
   // The list draws only the rows near its viewport, so this reads the items that it was given.
@@ -102,15 +102,14 @@ describe('paging', () => {
   }
 
   it('neither repeats nor skips a row after a payment between two pages', async () => {
-    const { member, shop, phone, secondPage } = await openHistoryAndHoldSecondPage();
+    const { member, shop, secondPage } = await openHistoryAndHoldSecondPage();
     const firstPageAmounts = getLoadedAmounts();
     await payShop(member, shop, 99);
 
     await secondPage.release();
-    await phone.waitForIdle();
 
     expect(firstPageAmounts).toHaveLength(HISTORY_PAGE_SIZE);
-    expect(getLoadedAmounts()).toEqual([...firstPageAmounts, 1000]);
+    await waitFor(() => expect(getLoadedAmounts()).toEqual([...firstPageAmounts, 1000]));
   });
 
   it('keeps the loaded rows when the next page fails', async () => {
@@ -123,13 +122,13 @@ describe('paging', () => {
   });
 
   it('loads a failed page on "Show more"', async () => {
-    const { phone, secondPage } = await openHistoryAndHoldSecondPage();
+    const { secondPage } = await openHistoryAndHoldSecondPage();
     secondPage.disconnect();
     await screen.findByText('Try again later');
 
-    await pressAndWait(phone, 'button', 'Show more');
+    fireEvent.press(screen.getByRole('button', { name: 'Show more' }));
 
-    expect(getLoadedAmounts()).toHaveLength(HISTORY_PAGE_SIZE + 1);
+    await waitFor(() => expect(getLoadedAmounts()).toHaveLength(HISTORY_PAGE_SIZE + 1));
   });
 });
 
