@@ -12,6 +12,8 @@ import { runSimulation } from './runSimulation';
 
 const USAGE = 'Usage: npm run simulate -- --seed <integer> --operations <1 to 20000>';
 
+const PROGRESS_INTERVAL = 500;
+
 const argumentsSchema = z.object({
   seed: z.coerce.number().int().default(1),
   // The emulator scans a collection for each query, so several short runs are faster than one long.
@@ -25,6 +27,11 @@ function printCounts(title, counts) {
   }
 }
 
+function printProgress(operationCount) {
+  if (operationCount % PROGRESS_INTERVAL === 0)
+    console.log(`Completed operation ${operationCount}`);
+}
+
 async function runCommand() {
   const options = { seed: { type: 'string' }, operations: { type: 'string' } };
   const { data, error } = argumentsSchema.safeParse(parseArgs({ options }).values);
@@ -35,7 +42,11 @@ async function runCommand() {
   const stopFunctionsHost = await startFunctionsHost();
   try {
     await resetServer();
-    const result = await runSimulation({ seed, operationCount: operations });
+    const result = await runSimulation({
+      seed,
+      operationCount: operations,
+      onProgress: printProgress,
+    });
     printCounts('Operations by fault:', result.faultCounts);
     printCounts('Responses:', result.responseCounts);
     if (result.violations.length > 0) {
