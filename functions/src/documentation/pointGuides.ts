@@ -28,7 +28,7 @@ export const pointGuides: RouteGuides = {
   ),
   'GET /v1/shops/:id/payments': createGuide(
     'その日の支払いと合計を見る',
-    '`totals` の `netPoints` が、返金を引いたその日の合計です。',
+    '「合計」は、その日の支払いから返金を引いた額です。',
   ),
   'GET /v1/payments/:transactionNumber': createGuide('取引番号で支払いをさがす'),
   'POST /v1/payments/:transactionNumber/refunds': createGuide(
@@ -39,7 +39,7 @@ export const pointGuides: RouteGuides = {
   'GET /v1/settlements': createGuide('すべてのお店の精算額を見る'),
   'GET /v1/shops/:id/settlement': createGuide(
     'お店の精算額を見る',
-    '`owedYen` が町からお店に払う金額です。マイナスなら、お店が町に払います。',
+    '「精算額」は町からお店に払う金額です。マイナスなら、お店が町に払います。',
   ),
   'GET /v1/reports/points': createGuide('ポイントの発行・利用・残高を見る', PERIOD_HELP),
   'GET /v1/reports/donations': createGuide('寄付の集計を見る', PERIOD_HELP),
@@ -47,7 +47,7 @@ export const pointGuides: RouteGuides = {
   'GET /v1/reports/surveys/:id': createGuide('アンケートの結果を見る'),
   'GET /v1/reports/reconciliation': createGuide(
     '残高と履歴を照合する',
-    '`isBalanced` が true なら、全員の残高が履歴と一致しています。数分かかることがあります。',
+    '全員の残高を履歴と比べます。数分かかることがあります。',
   ),
   'GET /v1/audit-log': createGuide('操作の記録を見る'),
 };

@@ -21,7 +21,7 @@ export const supportGuides: RouteGuides = {
     email: '',
   }),
   'POST /v1/members/:memberNumber/restore-sign-in':
-    createMemberGuide('消えたログイン情報を復旧する'),
+    createMemberGuide('消えたログイン情報を復元する'),
 
   'GET /v1/me': createGuide('自分の情報と担当のお店を見る'),
   ...createRecordGuides('/v1/operators', '担当者', {

@@ -19,7 +19,7 @@ header { position: relative; width: 100%; height: 74mm; padding-top: 6mm; backgr
 .brand { display: flex; justify-content: center; align-items: center; gap: 2mm; font-size: 7mm; font-weight: 700; line-height: 11mm; }
 .brand svg { width: 11mm; height: 11mm; }
 .headline { font-size: 14mm; font-weight: 900; line-height: 18mm; }
-.town { position: absolute; bottom: -0.3mm; left: 50%; width: 112mm; height: 38mm; transform: translateX(-50%); }
+.town { position: absolute; bottom: -0.9mm; left: 50%; overflow: visible; width: 112mm; height: 38mm; transform: translateX(-50%); }
 .shop-name {
   display: flex; justify-content: center; align-items: center; width: 100%; height: 34mm; padding: 0 8mm;
   border-top: 0.8mm solid #1F2A56; font-size: 13mm; font-weight: 900; line-height: 1.2; overflow-wrap: anywhere;

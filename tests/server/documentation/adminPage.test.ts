@@ -98,6 +98,15 @@ describe('signing in', () => {
   });
 });
 
+test('lists records in a table, with markup as text', async () => {
+  await createShop({ name: '<b>さくら堂</b>' });
+  const list = await openAsTown('お店', 'お店の一覧を見る');
+
+  await list.execute();
+
+  expect(await list.block.locator('td[data-field=name]').textContent()).toBe('<b>さくら堂</b>');
+});
+
 describe('files', () => {
   test('starts an import as a dry run', async () => {
     const shopImport = await openAsTown('お店', 'お店をファイルから取り込む');

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { callAdmin } from '@dev/client/admin';
 import { adminRoutes } from '@functions/admin/adminRoutes';
 import { getRouteGuide, TAG_TITLES } from '@functions/documentation/routeGuides';
@@ -55,4 +57,16 @@ test("has examples that each route's schema accepts", () => {
   );
 
   expect(issues).toEqual([]);
+});
+
+test('has every operation that the manual names', () => {
+  const pageTitles = adminRoutes.map(
+    (route) => `${TAG_TITLES[route.tag]} › ${getRouteGuide(route)?.title}`,
+  );
+
+  const manualTitles = readFileSync('docs/admin-manual.ja.md', 'utf8').match(
+    /(?<=\*\*)[^*\n]+ › [^*\n]+(?=\*\*)/g,
+  );
+
+  expect(manualTitles.filter((title) => !pageTitles.includes(title))).toEqual([]);
 });

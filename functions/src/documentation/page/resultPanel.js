@@ -1,3 +1,4 @@
+import { renderRecordTable } from './recordTable.js';
 import { filesByUrl } from './sendOperation.js';
 
 const UNKNOWN_OUTCOME =
@@ -19,13 +20,18 @@ function getHeadline(status, body) {
   if (body.lines) {
     return `付与 ${body.creditedCount} 件、付与済み・重複 ${body.skippedCount} 件、誤り ${body.refusedCount} 件`;
   }
-  if (body.transactionNumber) {
-    return `完了しました。取引番号 ${body.transactionNumber}、${Math.abs(body.amount)} P`;
-  }
+  if (body.records?.length === 0) return '当てはまるデータはありません。';
+  if (body.nextCursor)
+    return `続きがあります。cursor に ${body.nextCursor} を入れて実行してください。`;
   if (body.dryRun === undefined) return '完了しました。';
   const { create, update, unchanged } = body.counts;
   const counts = `新規 ${create} 件、更新 ${update} 件、変更なし ${unchanged} 件`;
   return body.dryRun ? `確認だけで、まだ登録していません。${counts}` : `登録しました。${counts}`;
+}
+
+/** Unchanged rows would hide what an import changes. */
+function getTableRecords(body) {
+  return body.records?.filter((record) => record.action !== 'unchanged') ?? [body];
 }
 
 function renderFileLink(createElement, { objectUrl, fileName }) {
@@ -61,7 +67,20 @@ export function resultPlugin({ React }) {
             file && renderFileLink(createElement, file),
             renderLineMessages(createElement, body),
           );
-          return createElement(Fragment, null, panel, !file && createElement(RawResponse, props));
+          if (file) return panel;
+          return createElement(
+            Fragment,
+            null,
+            panel,
+            isSuccess && body.totals && renderRecordTable(createElement, [body.totals]),
+            isSuccess && renderRecordTable(createElement, getTableRecords(body)),
+            createElement(
+              'details',
+              null,
+              createElement('summary', null, 'すべての項目を見る'),
+              createElement(RawResponse, props),
+            ),
+          );
         },
     },
   };

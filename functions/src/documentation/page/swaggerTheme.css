@@ -14,6 +14,7 @@
     .curl-command,
     .request-url,
     .copy-to-clipboard,
+    .parameters thead,
     .parameter__in,
     .parameter__type,
     .body-param-options,
@@ -99,8 +100,11 @@
 #swagger-ui input[type='text'] {
   max-width: 420px;
 }
-#swagger-ui textarea {
+#swagger-ui textarea.body-param__text {
   min-height: 220px;
+}
+#swagger-ui :is(.execute-wrapper, .btn-group) {
+  padding: 0 20px 20px;
 }
 #swagger-ui .btn.execute {
   height: 56px;
@@ -114,4 +118,34 @@
 }
 #swagger-ui .highlight-code pre {
   font-size: 14px;
+}
+
+#swagger-ui .record-table {
+  max-height: 480px;
+  margin-bottom: 16px;
+  overflow: auto;
+  border: 1px solid var(--divider);
+  border-radius: 12px;
+}
+#swagger-ui .record-table :is(th, td) {
+  width: auto;
+  min-width: 0;
+  padding: 8px 12px;
+  border-bottom: 1px solid var(--divider);
+  font-size: 15px;
+  vertical-align: top;
+  white-space: nowrap;
+}
+#swagger-ui .record-table th {
+  position: sticky;
+  top: 0;
+  background: var(--background);
+  font-size: 14px;
+}
+#swagger-ui .record-table td:is([data-field='id'], [data-field='transactionNumber']) {
+  user-select: all;
+}
+#swagger-ui summary {
+  color: var(--primary);
+  cursor: pointer;
 }
