@@ -33,6 +33,8 @@ export default function DeleteAccountScreen(): ReactElement {
   const { submitPassword, isPending, error, codeStep } = useReauthentication({
     onAuthenticated: async (customToken) => {
       await enterSession(firebase, customToken);
+      // The confirmation quotes the balance.
+      await accountQuery.refetch();
       reset();
       setIsConfirming(true);
     },

@@ -1,14 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import Banner from '@/components/Banner';
+import Button from '@/components/Button';
 import ConfirmDialog from '@/components/ConfirmDialog';
+import Dialog from '@/components/Dialog';
 import { useServices } from '@/contexts/ServicesContext';
-import { useApi } from '@/hooks/useApi';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatPoints } from '@/utils/formatNumber';
-import { showToast } from '@/utils/toast';
 import type { Wallet } from '@contract/ledger';
 import { leaveSession } from '@services/authService';
 
@@ -18,15 +18,20 @@ type DeletionDialogProps = { wallet: Wallet; onCancel: () => void };
 export default function DeletionDialog({ wallet, onCancel }: DeletionDialogProps): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useServices();
-  const callApi = useApi();
   const getErrorMessage = useErrorMessage();
-  const deletion = useMutation({
-    mutationFn: async () => {
-      await callApi('deleteAccount', {});
-      await leaveSession(firebase);
-      showToast('success', t('account.deletion.deleted'));
-    },
-  });
+  const deletion = useApiMutation('deleteAccount');
+
+  if (deletion.isSuccess) {
+    return (
+      <Dialog
+        isVisible
+        artwork="heart"
+        title={t('account.deletion.deleted')}
+        message={t('account.deletion.farewell')}
+        actions={<Button label={t('common.close')} onPress={() => leaveSession(firebase)} />}
+      />
+    );
+  }
 
   return (
     <ConfirmDialog
@@ -41,7 +46,7 @@ export default function DeletionDialog({ wallet, onCancel }: DeletionDialogProps
       confirmVariant="danger"
       cancelLabel={t('account.deletion.cancel')}
       isBusy={deletion.isPending}
-      onConfirm={() => deletion.mutate()}
+      onConfirm={() => deletion.mutate({})}
       onCancel={onCancel}
     >
       {deletion.error && <Banner tone="danger" message={getErrorMessage(deletion.error)} />}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import AppText from '@/components/AppText';
 import ArtworkTile from '@/components/ArtworkTile';
 import Banner from '@/components/Banner';
 import ListRow from '@/components/ListRow';
@@ -13,6 +14,19 @@ type DeletionSummaryProps = { account: Account };
 export default function DeletionSummary({ account }: DeletionSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { wallet, openOrderCount } = account;
+  const losses = [
+    { artwork: 'coin', title: t('history.currencies.points'), amount: formatPoints(wallet.points) },
+    {
+      artwork: 'key',
+      title: t('history.currencies.keys'),
+      amount: t('account.deletion.keyCount', { count: wallet.keys }),
+    },
+    {
+      artwork: 'gift',
+      title: t('account.deletion.openOrders'),
+      amount: t('account.deletion.orderCount', { count: openOrderCount }),
+    },
+  ] as const;
 
   return (
     <>
@@ -22,21 +36,18 @@ export default function DeletionSummary({ account }: DeletionSummaryProps): Reac
         message={t('account.deletion.warningMessage')}
       />
       <ListSection title={t('account.deletion.losses')} footnote={t('account.deletion.dataNote')}>
-        <ListRow
-          icon={<ArtworkTile name="coin" size={44} />}
-          title={t('history.currencies.points')}
-          value={formatPoints(wallet.points)}
-        />
-        <ListRow
-          icon={<ArtworkTile name="key" size={44} />}
-          title={t('history.currencies.keys')}
-          value={t('account.deletion.keyCount', { count: wallet.keys })}
-        />
-        <ListRow
-          icon={<ArtworkTile name="gift" size={44} />}
-          title={t('account.deletion.openOrders')}
-          value={t('account.deletion.orderCount', { count: openOrderCount })}
-        />
+        {losses.map(({ artwork, title, amount }) => (
+          <ListRow
+            key={artwork}
+            icon={<ArtworkTile name={artwork} size={44} />}
+            title={title}
+            accessory={
+              <AppText variant="heading" isTabular maxFontSizeMultiplier={1.3}>
+                {amount}
+              </AppText>
+            }
+          />
+        ))}
       </ListSection>
     </>
   );

@@ -7,27 +7,30 @@ import Button from '@/components/Button';
 import FormIntro from '@/components/FormIntro';
 import FormTextField from '@/components/FormTextField';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
+import { isRefusedFor } from '@/utils/isRefusedFor';
 import { getRefusalMessage } from '@contract/refusals';
 import { phoneNumberSchema } from '@contract/sms';
 import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
-import type { RefusedError } from '@services/apiClient';
 import { createIdempotencyKey } from '@services/idempotencyKey';
 
-import { isRefusedWith } from './isRefusedWith';
 import NumberChangeWarning from './NumberChangeWarning';
 import SmsCodeForm from './SmsCodeForm';
 
 const phoneFormSchema = z.object({ phoneNumber: phoneNumberSchema });
 
-function isPhoneNumberError(error: unknown): error is RefusedError {
-  return isRefusedWith(error, 'phone_number_invalid', 'phone_country_unsupported');
+function isPhoneNumberError(error: unknown): boolean {
+  return (
+    isRefusedFor(error, 'phone_number_invalid') || isRefusedFor(error, 'phone_country_unsupported')
+  );
 }
 
 type EnableTwoStepFormProps = { onEnabled: () => void };
 
 export default function EnableTwoStepForm({ onEnabled }: EnableTwoStepFormProps): ReactElement {
   const { t, locale } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const [phoneLastDigits, setPhoneLastDigits] = useState<string | null>(null);
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(phoneFormSchema),
@@ -37,7 +40,7 @@ export default function EnableTwoStepForm({ onEnabled }: EnableTwoStepFormProps)
     onSuccess: (response) => setPhoneLastDigits(response.phoneLastDigits),
     onError: (error) => {
       if (!isPhoneNumberError(error)) return;
-      setError('phoneNumber', { type: 'server', message: error.details.message });
+      setError('phoneNumber', { type: 'server', message: getErrorMessage(error) });
     },
   });
   const verification = useApiMutation('smsVerify', {

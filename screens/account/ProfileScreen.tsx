@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import ListRow from '@/components/ListRow';
 import ListSection from '@/components/ListSection';
 import QueryView from '@/components/QueryView';
 import Screen from '@/components/Screen';
@@ -22,18 +21,18 @@ export default function ProfileScreen({ navigation }: RootScreenProps<'Profile'>
         {({ email, memberNumber, createdAt }) => (
           <>
             <ListSection footnote={t('account.profile.emailNote')}>
-              <MenuRow icon="mail-outline" tint="sky" title={t('auth.email')} subtitle={email} />
+              <MenuRow icon="mail-outline" tint="sky" title={email} subtitle={t('auth.email')} />
               <MenuRow
                 icon="card-outline"
                 tint="amber"
-                title={t('home.memberCard.number')}
-                subtitle={formatDigitGroups(memberNumber)}
+                title={formatDigitGroups(memberNumber)}
+                subtitle={t('home.memberCard.number')}
               />
               <MenuRow
                 icon="calendar-outline"
                 tint="lilac"
-                title={t('account.profile.joined')}
-                subtitle={formatDate(createdAt, 'date', locale)}
+                title={formatDate(createdAt, 'date', locale)}
+                subtitle={t('account.profile.joined')}
               />
             </ListSection>
             <ListSection>
@@ -45,7 +44,8 @@ export default function ProfileScreen({ navigation }: RootScreenProps<'Profile'>
               />
             </ListSection>
             <ListSection>
-              <ListRow
+              <MenuRow
+                tint="coral"
                 icon="trash-outline"
                 isDestructive
                 title={t('account.deletion.title')}

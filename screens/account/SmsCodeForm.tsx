@@ -4,17 +4,19 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import Banner from '@/components/Banner';
 import Button from '@/components/Button';
 import FormIntro from '@/components/FormIntro';
 import FormTextField from '@/components/FormTextField';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
 import { playHaptic } from '@/utils/haptics';
+import { isRefusedFor } from '@/utils/isRefusedFor';
 import type { CallableResponse } from '@contract/callables';
 import { SMS_CODE_LENGTH, SMS_CODE_LIFETIME_MINUTES, smsCodeSchema } from '@contract/sms';
 import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
 
 import CodeTroubleHelp from './CodeTroubleHelp';
-import { isRefusedWith } from './isRefusedWith';
 import ResendButton from './ResendButton';
 
 const codeFormSchema = z.object({ code: smsCodeSchema });
@@ -41,20 +43,21 @@ export default function SmsCodeForm({
   onCancel,
 }: SmsCodeFormProps): ReactElement {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const { control, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
 
   const { error } = verification;
-  const isCodeVoid = isRefusedWith(error, 'sms_code_void');
-  const isCodeError = isRefusedWith(error, 'sms_code_wrong', 'sms_code_void');
-  const bannerError = error && !isCodeError ? error : sending.error;
+  const isCodeVoid = isRefusedFor(error, 'sms_code_void');
+  const isCodeError = isCodeVoid || isRefusedFor(error, 'sms_code_wrong');
+  const codeErrorMessage = isCodeError ? getErrorMessage(error) : null;
 
   useEffect(() => {
     if (error) playHaptic('error');
-    if (isCodeError) setError('code', { type: 'server', message: error.details.message });
-  }, [error, isCodeError, setError]);
+    if (codeErrorMessage) setError('code', { type: 'server', message: codeErrorMessage });
+  }, [codeErrorMessage, error, setError]);
 
   const handleVerify = handleSubmit(({ code }) => {
     if (!verification.isPending) onSubmit(code);
@@ -73,6 +76,13 @@ export default function SmsCodeForm({
         title={t('account.code.introTitle')}
         message={t('account.code.introMessage', { length: SMS_CODE_LENGTH, phoneLastDigits })}
       />
+      {sending.error && (
+        <Banner
+          tone="danger"
+          title={t('account.code.notSent')}
+          message={getErrorMessage(sending.error)}
+        />
+      )}
       {/* No maxLength: it would cut off a pasted code that contains a space. */}
       <FormTextField
         control={control}
@@ -80,6 +90,7 @@ export default function SmsCodeForm({
         label={t('account.code.label')}
         hint={t('account.code.hint', { minutes: SMS_CODE_LIFETIME_MINUTES })}
         invalidMessage={t('account.code.invalid', { length: SMS_CODE_LENGTH })}
+        placeholder={'–'.repeat(SMS_CODE_LENGTH)}
         autoFocus
         autoComplete="one-time-code"
         keyboardType="number-pad"
@@ -87,7 +98,7 @@ export default function SmsCodeForm({
         style={styles.code}
         onSubmitEditing={() => handleVerify()}
       />
-      {bannerError && <AuthErrorBanner error={bannerError} />}
+      {error && !isCodeError && <AuthErrorBanner error={error} />}
       <Button label={submitLabel} isBusy={verification.isPending} onPress={handleVerify} />
       {sending.isPending ? (
         <Button label={t('account.code.sending')} variant="outline" isBusy onPress={handleResend} />

@@ -11,6 +11,7 @@ type MenuRowProps = {
   title: string;
   subtitle?: string;
   value?: string;
+  isDestructive?: boolean;
   onPress?: () => void;
 };
 

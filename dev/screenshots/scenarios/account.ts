@@ -84,5 +84,8 @@ export const scenarios: Scenarios = {
     await phone.tap('account.deletion.continue');
     await phone.waitFor('account.deletion.confirmTitle');
     await phone.capture('confirm');
+    await phone.tap('account.deletion.confirm');
+    await phone.waitFor('account.deletion.deleted');
+    await phone.capture('done');
   },
 };

@@ -71,6 +71,14 @@ describe('changing the password', () => {
     expect(getHomeBalance()).toHaveAccessibleName('500 P');
   });
 
+  it('registers the phone for push messages again', async () => {
+    const phone = await submitPasswords(await createMember());
+
+    await phone.waitForRoute('Profile');
+
+    expect(network.getCallCount('registerDevice')).toBe(2);
+  });
+
   it('refuses a wrong current password', async () => {
     await submitPasswords(await createMember(), { current: 'wrong-password' });
 
@@ -145,6 +153,8 @@ describe('deleting the account', () => {
     const phone = await submitPassword(member);
 
     await pressDialogButton(phone, 'Delete my account');
+    await screen.findByText('Your account has been deleted');
+    await pressDialogButton(phone, 'Close');
 
     await phone.waitForRoute('SignIn');
     expect(await getStatus(member)).toBe('deleted');
@@ -174,6 +184,17 @@ describe('deleting the account', () => {
     await pressDialogButton(phone, 'Delete my account');
 
     expect(await getStatus(member)).toBe('deleted');
+  });
+
+  it('stays at the code step when a refresh finds the old session ended', async () => {
+    const member = await createTwoStepMember();
+    const phone = await submitPassword(member);
+    await callSupportRoute(member, 'end-session');
+
+    await phone.sendToBackground();
+    await phone.returnToForeground();
+
+    expect(screen.getByLabelText('Verification code')).toBeOnTheScreen();
   });
 
   it('succeeds on a retry after a failure', async () => {
