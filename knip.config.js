@@ -3,6 +3,7 @@ module.exports = {
     'functions/src/index.ts',
     'dev/{functions,phone,preview}/index.ts',
     'dev/{phone,preview}/metro.config.js',
+    'dev/scripts/disableKeepAlive.ts',
     'dev/screenshots/scenarios/*.ts',
     'tests/**/*.test.{ts,tsx}',
   ],

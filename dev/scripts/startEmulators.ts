@@ -44,7 +44,10 @@ async function writeLanConfig(): Promise<string> {
 
 /** The Functions emulator reloads the bundle whenever it changes. */
 async function buildDevServer(shouldWatch: boolean): Promise<void> {
-  const builder = await context(getServerBuildOptions('development'));
+  const builder = await context({
+    ...getServerBuildOptions('development'),
+    inject: ['dev/scripts/disableKeepAlive.ts'],
+  });
   addCleanup(() => builder.dispose());
   await builder.rebuild();
   if (shouldWatch) await builder.watch();
