@@ -41,12 +41,14 @@ function describeCell(
   return { column: column?.title ?? '', value: getCell(row, column).slice(0, MAX_QUOTED_LENGTH) };
 }
 
-/** False for a repeated header, a footnote, and a row that is filled only in other columns. */
+/** False for a repeated header, a footnote, a total, and a row that is filled only in other columns. */
 export function isDataRow(row: TableRow, header: Header): boolean {
   const filledCells = row.cells.filter(Boolean);
   const isFootnote = filledCells.length === 1 && filledCells[0]?.startsWith('※');
+  const isTotal = /^[合総小]\s*計(\s|$)/.test(filledCells[0] ?? '');
   const isHeader = header.columns.every(({ index }) => row.cells[index] === header.cells[index]);
-  return !isFootnote && !isHeader && header.columns.some((column) => getCell(row, column));
+  if (isFootnote || isTotal || isHeader) return false;
+  return header.columns.some((column) => getCell(row, column));
 }
 
 /** Undefined for a genre that is not recognised. */
@@ -56,11 +58,7 @@ function parseCell(row: TableRow, column: Column): string | number | undefined {
   if (column.name === 'hours') return text.replace(/\r\n?/g, '\n');
 
   const parseNumber = NUMBER_PARSERS[column.name];
-  if (!parseNumber)
-    return text
-      .split(/[\r\n\t]+/)
-      .map((part) => part.trim())
-      .join(' ');
+  if (!parseNumber) return text.replace(/[\p{Cc}\u00A0 ]+/gu, ' ');
   const value = parseNumber(text);
   if (value !== undefined) return value;
   throw new Refusal('cell_not_number', `${column.name} is not numeric`, describeCell(row, column));

@@ -35,6 +35,7 @@ test.each([
   ['extra columns', createCsv(`No,名称（カナ）,${HEADER},電話`, `1,タカハシ,${ROW},12-3456`)],
   ['rows that are only numbered', createCsv(`No,${HEADER}`, `1,${ROW}`, '2,,,,')],
   ['a repeated header and a footnote', createCsv(HEADER, ROW, HEADER, '※ 順不同')],
+  ['a total row', createCsv(HEADER, ROW, '合　計,1店,,')],
   ['full-width digits', createCsv(HEADER, '髙橋商店,本町1-2,３６．３１,１３７．８９')],
 ])('reads a file with %s', async (_description, file) => {
   expect(await previewRecords(file)).toMatchObject([SHOP]);
