@@ -1,0 +1,60 @@
+import { formatPoints } from '@/utils/formatNumber';
+import { getRefusalMessage } from '@contract/refusals';
+
+import { callFunction } from '../../client/callables';
+import type { Scenarios } from '../phone';
+
+export const scenarios: Scenarios = {
+  async items(phone, town) {
+    await phone.launch({ member: town.member });
+    await phone.navigate('Exchange');
+    await phone.capture('all');
+    await phone.page
+      .getByRole('button', { name: phone.t('exchange.kinds.goods'), exact: true })
+      .click();
+    await phone.navigate('Orders');
+    await phone.capture('no-orders');
+    await phone.tap('common.back');
+    await phone.tapText('かぎの森産 こしひかり 2kg');
+    await phone.capture('not-enough');
+  },
+  async order(phone, town) {
+    const { items } = await callFunction(town.member, 'listExchangeItems', {});
+    const soldOutItem = items.find(({ stock }) => stock === 0);
+    await phone.launch({ member: town.member });
+    await phone.navigate('Exchange');
+    await phone.tapText('まちかぎトートバッグ');
+    await phone.capture('item');
+    await phone.tap('exchange.order.submit');
+    await phone.capture('confirm');
+    const message = getRefusalMessage('price_changed', phone.locale, { pricePoints: 450 });
+    phone.refuse('createExchange', { reason: 'price_changed', message });
+    await phone.tap('exchange.order.confirm', { points: formatPoints(400) });
+    await phone.capture('price-changed');
+    await phone.tap('common.close');
+    await phone.navigate('ExchangeItem', { itemId: soldOutItem?.id ?? '' });
+    await phone.capture('sold-out');
+  },
+  async orders(phone, town) {
+    const { orders } = await callFunction(town.regular, 'listOrders', {});
+    await phone.launch({ member: town.regular });
+    await phone.navigate('Exchange');
+    await phone.scrollToEnd();
+    await phone.capture('items-end');
+    await phone.navigate('Orders');
+    await phone.capture('list');
+    for (const order of orders) {
+      await phone.navigate('OrderDetail', { order });
+      await phone.capture(order.status);
+      if (order.status === 'handed_over') continue;
+      await phone.navigate('ExchangeComplete', { order });
+      await phone.capture(`complete-${order.kind}`);
+      await phone.tap('common.done');
+    }
+  },
+  async empty(phone, town) {
+    phone.rewrite('listExchangeItems', (response) => ({ ...response, items: [] }));
+    await phone.launch({ member: town.regular });
+    await phone.navigate('Exchange');
+  },
+};
