@@ -7,10 +7,11 @@ import Chip from '@/components/Chip';
 import Divider from '@/components/Divider';
 import PointsAmount from '@/components/PointsAmount';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import { formatNumber, formatPoints } from '@/utils/formatNumber';
+
+import { useIsCompact } from './useIsCompact';
 
 type AmountCardProps = { amount: number; balance: number; error?: string; onUseAll: () => void };
 
@@ -21,7 +22,7 @@ export default function AmountCard({
   onUseAll,
 }: AmountCardProps): ReactElement {
   const { t } = useTranslation();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompact();
   const isEmpty = amount === 0;
   // A screen reader's focus stays on the keypad, so each new amount is announced.
   useAnnouncement(error ?? (isEmpty ? undefined : formatPoints(amount)));
@@ -32,11 +33,11 @@ export default function AmountCard({
     : t('pay.amount.yenValue', { yen: formatNumber(amount) });
 
   return (
-    <Card style={[styles.card, isShortScreen && styles.shortCard]}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View testID="amount" style={styles.amount}>
         <PointsAmount
           points={amount}
-          size={isShortScreen ? 'large' : 'huge'}
+          size={isCompact ? 'large' : 'huge'}
           color={error ? 'danger' : validColor}
           align="center"
         />
@@ -62,7 +63,7 @@ export default function AmountCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.md },
-  shortCard: { gap: 2, paddingVertical: 2 },
+  compactCard: { gap: 2, paddingVertical: 2 },
   amount: { flexGrow: 1, justifyContent: 'center' },
   balanceRow: {
     flexDirection: 'row',

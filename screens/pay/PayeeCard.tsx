@@ -4,31 +4,32 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import ArtworkTile from '@/components/ArtworkTile';
 import Card from '@/components/Card';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import type { Shop } from '@contract/shops';
+
+import { useIsCompact } from './useIsCompact';
 
 type PayeeCardProps = { shop: Shop };
 
 /** Its height is capped so that the amount stays in view. The confirm dialog has the full name. */
 export default function PayeeCard({ shop }: PayeeCardProps): ReactElement {
   const { t } = useTranslation();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompact();
   const details = [t(`shops.genres.${shop.genre}`), shop.area].filter(Boolean);
 
   return (
-    <Card style={[styles.card, isShortScreen && styles.shortCard]}>
-      <ArtworkTile name="shop" size={isShortScreen ? 36 : 56} />
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
+      <ArtworkTile name="shop" size={isCompact ? 36 : 56} />
       <View style={styles.texts}>
         <AppText
-          variant={isShortScreen ? 'bodyBold' : 'title'}
+          variant={isCompact ? 'bodyBold' : 'title'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
         >
           {shop.name}
         </AppText>
-        {!isShortScreen && (
+        {!isCompact && (
           <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
             {details.join(t('pay.amount.separator'))}
           </AppText>
@@ -40,6 +41,6 @@ export default function PayeeCard({ shop }: PayeeCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  shortCard: { paddingVertical: 6 },
+  compactCard: { paddingVertical: 6 },
   texts: { flex: 1 },
 });

@@ -9,8 +9,6 @@ import DetailRow from '@/components/DetailRow';
 import PointsAmount from '@/components/PointsAmount';
 import Screen from '@/components/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
@@ -19,6 +17,7 @@ import { formatDigitGroups, formatPoints } from '@/utils/formatNumber';
 
 import LiveClock from './LiveClock';
 import SuccessBadge from './SuccessBadge';
+import { useIsCompact } from './useIsCompact';
 
 const LONG_SHOP_NAME_LENGTH = 20;
 
@@ -28,13 +27,11 @@ export default function PaymentCompleteScreen({
 }: RootScreenProps<'PaymentComplete'>): ReactElement {
   const { receipt } = route.params;
   const { t, locale } = useTranslation();
-  const isShortScreen = useIsShortScreen();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useAnnouncement(t('pay.complete.title'));
 
   const hasLongName = receipt.shopName.length > LONG_SHOP_NAME_LENGTH;
-  const isCompact = isShortScreen || isLargeText;
 
   const doneButton = (
     <Button
@@ -46,22 +43,22 @@ export default function PaymentCompleteScreen({
 
   return (
     <Screen gradient="paymentComplete" footer={doneButton}>
-      <View style={[styles.hero, !isCompact && styles.tallHero]}>
-        <SuccessBadge size={isCompact ? 52 : 92} />
-        <View>
+      <View style={isCompact ? styles.compactHero : styles.hero}>
+        <View style={isCompact ? styles.compactHeading : styles.heading}>
+          <SuccessBadge size={isCompact ? 40 : 92} />
           <AppText
             role="heading"
             variant="headline"
             color="white"
-            align="center"
             maxFontSizeMultiplier={1.2}
+            style={styles.title}
           >
             {t('pay.complete.title')}
           </AppText>
-          <AppText color="white" align="center" maxFontSizeMultiplier={1.2}>
-            {t('pay.complete.instruction')}
-          </AppText>
         </View>
+        <AppText color="white" align="center" maxFontSizeMultiplier={1.2}>
+          {t('pay.complete.instruction')}
+        </AppText>
       </View>
       <Card style={[styles.card, !isCompact && styles.tallCard]}>
         <View>
@@ -92,8 +89,16 @@ export default function PaymentCompleteScreen({
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.sm },
-  tallHero: { gap: spacing.lg, marginTop: spacing.xl, marginBottom: spacing.xs },
+  hero: { marginTop: spacing.xl, marginBottom: spacing.xs },
+  compactHero: { gap: spacing.xs },
+  heading: { alignItems: 'center', gap: spacing.lg },
+  compactHeading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   card: { gap: spacing.sm },
   tallCard: { padding: 20, borderRadius: 20 },
 });

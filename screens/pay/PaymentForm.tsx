@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import Button from '@/components/Button';
 import Screen from '@/components/Screen';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSpending } from '@/hooks/useSpending';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
@@ -22,6 +21,7 @@ import NotSpentDialog from './NotSpentDialog';
 import PayeeCard from './PayeeCard';
 import PaymentConfirmDialog from './PaymentConfirmDialog';
 import { applyKeypadKey, findAmountProblem, getMaxAmount } from './paymentRules';
+import { useIsCompact } from './useIsCompact';
 
 type PaymentFormProps = { shop: Shop; qrToken: string; balance: number; onRefused: () => void };
 
@@ -39,7 +39,7 @@ export default function PaymentForm({
 }: PaymentFormProps): ReactElement {
   const { t, locale } = useTranslation();
   const navigation = useNavigation();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompact();
   const [amount, setAmount] = useState(0);
   const [step, setStep] = useState<Step>({ name: 'editing' });
   const { spend, isSpending } = useSpending('createPayment', handleOutcome);
@@ -86,7 +86,7 @@ export default function PaymentForm({
     <Screen
       title={t('pay.amount.title')}
       footer={footer}
-      contentStyle={isShortScreen && styles.shortContent}
+      contentStyle={isCompact && styles.compactContent}
     >
       <PayeeCard shop={shop} />
       <AmountCard
@@ -113,5 +113,5 @@ export default function PaymentForm({
 }
 
 const styles = StyleSheet.create({
-  shortContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: 0 },
+  compactContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: 0 },
 });
