@@ -37,7 +37,7 @@ export default function BoxScene({
     <View style={styles.scene}>
       <View style={[styles.headline, { minHeight: sizes.headline }]}>{children}</View>
       <View aria-hidden style={[styles.box, { width: sizes.chest * 1.3, height: sizes.chest }]}>
-        <LightRays size={sizes.chest * 2.2} brightness={getBrightness()} />
+        <LightRays size={sizes.chest * 1.8} brightness={getBrightness()} />
         {(isWin || !isOpen) && <Sparkles color="sparkle" size={sizes.chest * 0.16} />}
         <Chest size={sizes.chest} isShaking={isShaking} isOpen={isOpen} hasCoins={isWin} />
         {isWin && <CoinBurst prizePoints={prizePoints} radius={sizes.chest} />}

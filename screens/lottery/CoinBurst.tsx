@@ -29,7 +29,7 @@ export default function CoinBurst({ prizePoints, radius }: CoinBurstProps): Reac
             progress={progress}
             size={radius * (0.12 + 0.07 * variation)}
             distanceX={radius * 1.9 * (index / (coinCount - 1) - 0.5)}
-            peakHeight={radius * (0.45 + 0.55 * variation)}
+            peakHeight={radius * (0.18 + 0.34 * variation)}
           />
         );
       })}

@@ -11,6 +11,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useWallet } from '@/hooks/useWallet';
 import type { RootScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
 import NotSpentDialog from '@screens/pay/NotSpentDialog';
 
 import BoxActions from './BoxActions';
@@ -90,5 +91,5 @@ export default function TreasureBoxScreen({ route }: RootScreenProps<'TreasureBo
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0, paddingBottom: 4 },
+  content: { paddingTop: 0, paddingBottom: spacing.xs },
 });

@@ -27,10 +27,6 @@ export const scenarios: Scenarios = {
     await confirmOpening(phone, 0);
     await phone.waitFor('lottery.noPrizeHint');
     await phone.capture('noPrize');
-    await phone.tap('lottery.openAgain');
-    phone.hang('openTreasureBox');
-    await phone.tap('lottery.confirm.submit');
-    await phone.capture('busy');
   },
 
   async noKeys(phone, town) {

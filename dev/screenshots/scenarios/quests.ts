@@ -56,7 +56,7 @@ export const scenarios: Scenarios = {
       pedometerPermission: 'undetermined',
       locationPermission: 'undetermined',
     } as const;
-    await openQuests(phone, town, device, { steps: 0, advertKeyCounts: { video: 0, health: 0 } });
+    await openQuests(phone, town, device, { advertKeyCounts: { video: 0, health: 0 } });
   },
 
   async denied(phone, town) {

@@ -16,7 +16,11 @@ export default function SpotPin({ isCheckedIn, isSelected }: SpotPinProps): Reac
     <Tile
       tint={isCheckedIn ? 'mint' : 'amber'}
       size={size}
-      style={[styles.pin, { borderColor: colors.navy }, isSelected && styles.selected]}
+      style={[
+        styles.pin,
+        { borderColor: colors.navy },
+        isSelected && { backgroundColor: colors.amber },
+      ]}
     >
       {isCheckedIn ? (
         <Icon name="checkmark" size={size * 0.6} color="navy" />
@@ -29,5 +33,4 @@ export default function SpotPin({ isCheckedIn, isSelected }: SpotPinProps): Reac
 
 const styles = StyleSheet.create({
   pin: { borderRadius: radii.round, borderWidth: 2 },
-  selected: { borderWidth: 4 },
 });
