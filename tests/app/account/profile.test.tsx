@@ -38,7 +38,7 @@ it('shows the e-mail address and the member number', async () => {
 
   await openProfile(member);
 
-  expect(screen.getByText(member.email)).toBeOnTheScreen();
+  expect(await screen.findByText(member.email)).toBeOnTheScreen();
   expect(screen.getByText(formatDigitGroups(member.memberNumber))).toBeOnTheScreen();
 });
 
@@ -127,6 +127,7 @@ describe('changing the password', () => {
 describe('deleting the account', () => {
   async function submitPassword(member, password = member.password) {
     const phone = await openProfile(member, 'Delete account');
+    await screen.findByLabelText('Password');
     fillField('Password', password);
     await pressButton(phone, 'Continue');
     return phone;
@@ -143,7 +144,7 @@ describe('deleting the account', () => {
 
     await openProfile(member, 'Delete account');
 
-    expect(screen.getByText('1,200 P')).toBeOnTheScreen();
+    expect(await screen.findByText('1,200 P')).toBeOnTheScreen();
     expect(screen.getByText('2 keys')).toBeOnTheScreen();
     expect(screen.getByText('1 order')).toBeOnTheScreen();
   });
@@ -212,6 +213,7 @@ describe('deleting the account', () => {
   it('is refused to a member who was frozen meanwhile', async () => {
     const member = await createMember();
     const phone = await openProfile(member, 'Delete account');
+    await screen.findByLabelText('Password');
     await callSupportRoute(member, 'freeze');
 
     fillField('Password', member.password);
