@@ -5,6 +5,7 @@ import { writeAuditEntry } from '../admin/auditLog';
 import { requireRecord } from '../admin/records';
 import { Refusal } from '../core/refusal';
 import { auth, firestore } from '../database/firestore';
+import { findAuthUser } from '../sessions/passwordSignIn';
 import { assertOperatorShops } from './operatorShops';
 import { activeTownOperators, operators, type Operator } from './operators';
 
@@ -45,6 +46,8 @@ export async function setOperatorPassword(
   password: string,
 ): Promise<Operator> {
   const operator = requireRecord((await operators.doc(id).get()).data(), 'id', id);
+  // The account can have been deleted in the Firebase console.
+  requireRecord(await findAuthUser(id), 'id', id);
   const batch = firestore.batch();
   writeAuditEntry(batch, context, { targetId: id });
   await batch.commit();

@@ -7,7 +7,7 @@ import { firestore } from '../database/firestore';
 import { ledgerRows } from '../ledger/rows';
 import { createCsvResponse, formatSchema } from './csv';
 import { periodSchema, type Period } from './period';
-import { filterByPeriod, sumRows } from './rowQueries';
+import { filterByPeriod, ISSUE_ROW_TYPES, sumRows } from './rowQueries';
 
 const pointsReportSchema = z.object({
   openingPoints: z.int().describe('The points in all wallets before the period'),
@@ -57,7 +57,7 @@ function readPointsReport(period: Period): Promise<PointsReport> {
         [
           sumRows(pointRows.where('localDate', '<', period.from), transaction),
           sumRows(pointRows.where('localDate', '<=', period.to), transaction),
-          sumTypes('purchase_earn', 'event_earn', 'survey', 'lottery_win'),
+          sumTypes(...ISSUE_ROW_TYPES),
           sumTypes('payment', 'exchange', 'support', 'goods'),
           sumTypes('refund'),
           sumRows(adjustments.where('actorType', '==', 'operator'), transaction),

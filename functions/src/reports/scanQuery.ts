@@ -5,7 +5,8 @@ const DEFAULT_PAGE_SIZE = 5_000;
 
 /**
  * Yields every document of `query` with one page in memory. Only the fields of `schema` are
- * transferred, so it must name each field that the query orders by or filters by range.
+ * transferred, so it must name each field that the query orders by or filters by range. A field
+ * named `id` receives the document's id.
  */
 export async function* scanQuery<Schema extends z.ZodObject>(
   query: Query,

@@ -1,6 +1,7 @@
 import { callAdmin } from '@dev/client/admin';
 import { signInWithPassword } from '@dev/client/auth';
 import { registerOperator } from '@dev/client/control';
+import { auth } from '@functions/database/firestore';
 
 import { createMember } from '../../support/builders/members';
 import { createLogin, createShopOperator, getTownOperator } from '../../support/builders/operators';
@@ -105,6 +106,15 @@ it('sets a new password', async () => {
   await callAsTown('POST', `/v1/operators/${uid}/password`, { password });
 
   expect((await signInWithPassword({ email, password })).uid).toBe(uid);
+});
+
+it('cannot set the password of an operator whose sign-in was deleted', async () => {
+  const { uid } = await createShopOperator(shop);
+  await auth.deleteUser(uid);
+
+  await expect(
+    callAsTown('POST', `/v1/operators/${uid}/password`, { password: 'another-password' }),
+  ).rejects.toMatchObject({ status: 404 });
 });
 
 it("cannot set a member's password", async () => {
