@@ -1,7 +1,6 @@
 import { computeCheckDigit } from '@contract/memberNumber';
 import { callAdmin } from '@dev/client/admin';
 import { wallets } from '@functions/ledger/wallets';
-import writeExcelFile from 'write-excel-file/node';
 
 import {
   adjustCredit,
@@ -9,6 +8,7 @@ import {
   creditEventFile,
   postFile,
 } from '../../support/builders/finance';
+import { createWorkbook } from '../../support/builders/imports';
 import { createMember } from '../../support/builders/members';
 import { createShopOperator, getTownOperator } from '../../support/builders/operators';
 import { callAsTown, createEvent, createShop } from '../../support/builders/town';
@@ -110,7 +110,7 @@ describe('a file of member numbers', () => {
 
   it('reads a workbook whose member numbers are numeric cells', async () => {
     const rows = [['Member number'], [Number(member.memberNumber)]];
-    const workbook = await writeExcelFile(rows).toBuffer();
+    const workbook = await createWorkbook(rows);
 
     await postFile(await getTownOperator(), `/v1/events/${event.id}/credits`, workbook);
 
