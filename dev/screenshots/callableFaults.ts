@@ -20,6 +20,8 @@ export type CallableFaults = {
     change: (response: CallableResponse<Name>) => CallableResponse<Name>,
   ): void;
   restore(name: CallableName): void;
+  /** Playwright would send these to the server when interception ends. */
+  abortHungRequests(): Promise<unknown>;
 };
 
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
@@ -28,6 +30,7 @@ export async function interceptCallables(
   page: Page,
 ): Promise<{ faults: CallableFaults; isIdle(): boolean }> {
   const handlers = new Map<string, (route: Route) => Promise<void>>();
+  const hungRoutes: Route[] = [];
   let inFlightCount = 0;
 
   await page.route(
@@ -45,7 +48,7 @@ export async function interceptCallables(
   );
 
   const faults: CallableFaults = {
-    hang: (name) => handlers.set(name, async () => {}),
+    hang: (name) => handlers.set(name, async (route) => void hungRoutes.push(route)),
     fail: (name) => handlers.set(name, (route) => route.abort()),
     refuse: (name, details) =>
       handlers.set(name, (route) => {
@@ -64,6 +67,7 @@ export async function interceptCallables(
         });
       }),
     restore: (name) => handlers.delete(name),
+    abortHungRequests: () => Promise.allSettled(hungRoutes.splice(0).map((route) => route.abort())),
   };
   return { faults, isIdle: () => inFlightCount === 0 };
 }

@@ -57,6 +57,7 @@ export async function runScenario(
     result.errors.push(String(error));
     await saveScreenshots('FAILED');
   }
+  await phone.abortHungRequests();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.close();
   await resetClock();

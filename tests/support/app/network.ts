@@ -21,9 +21,17 @@ const faults = new Map<string, { fault: Fault; remainingCount: number }>();
 const calls: { name: string; request: unknown }[] = [];
 const requestsInFlight = new Set<Promise<unknown>>();
 
+// An emulator can close an idle socket while Jest blocks the event loop to transform a module, and
+// the next request on that socket would fail.
+function fetchOnNewSocket(url, init) {
+  const headers = new Headers(init?.headers);
+  headers.set('Connection', 'close');
+  return nodeFetch(url, { ...init, headers });
+}
+
 globalThis.fetch = (url, init) => {
   const connection = connections.get(new URL(url).hostname);
-  return (connection ?? nodeFetch)(url, init);
+  return (connection ?? fetchOnNewSocket)(url, init);
 };
 
 function createNetworkError() {
@@ -32,7 +40,7 @@ function createNetworkError() {
 
 async function sendToEmulator(url: URL, init?: RequestInit) {
   url.hostname = EMULATOR_HOST;
-  const request = nodeFetch(url, init).then(
+  const request = fetchOnNewSocket(url, init).then(
     async (response) => new Response(await response.text(), response),
   );
   requestsInFlight.add(request);
