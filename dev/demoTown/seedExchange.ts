@@ -25,7 +25,7 @@ const ITEMS: DemoItem[] = [
     description: '山の湧き水で育った、今年のお米です。お渡しの前日に精米します。',
     pricePoints: 1_200,
     stock: 4,
-    instructions: '農産物直売所 あおば のレジで、受け取り番号を見せてください。\n毎日 8:00〜17:00',
+    instructions: TOWN_HALL_PICKUP,
     imageName: 'rice',
   },
   {
@@ -43,7 +43,7 @@ const ITEMS: DemoItem[] = [
     description: '日帰り温泉 星見の湯で、大人おひとりが1回入浴できます。',
     pricePoints: 600,
     stock: null,
-    instructions: '星見の湯の受付で、受け取り番号を見せてください。\n毎日 10:00〜21:00',
+    instructions: TOWN_HALL_PICKUP,
     imageName: 'hot-spring',
   },
   {

@@ -35,7 +35,7 @@ export default function ExchangeBalanceCard({
         label={
           hasPickups
             ? t('exchange.awaitingPickupCount', { count: awaitingPickupCount })
-            : t('exchange.orders.title')
+            : t('exchange.openOrders')
         }
         variant={hasPickups ? 'amber' : 'white'}
         size="small"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import DetailRow from '@/components/DetailRow';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatPoints } from '@/utils/formatNumber';
 import type { ExchangeItem } from '@contract/exchange';
@@ -15,12 +16,14 @@ type ItemFooterProps = { item: ExchangeItem; balance: number; onSubmit: () => vo
 
 export default function ItemFooter({ item, balance, onSubmit }: ItemFooterProps): ReactElement {
   const { t, locale } = useTranslation();
+  const isLargeText = useIsLargeText();
   const problem = findItemProblem(item, balance);
 
   return (
     <>
       <View>
-        <DetailRow label={t('exchange.balance')} value={formatPoints(balance)} />
+        {/* With large text, the footer would leave no room for the item. */}
+        {!isLargeText && <DetailRow label={t('exchange.balance')} value={formatPoints(balance)} />}
         {problem && (
           <AppText variant="bodyBold" color="danger" align="center">
             {getRefusalMessage(problem, locale)}

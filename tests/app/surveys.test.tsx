@@ -159,5 +159,5 @@ describe('the form', () => {
 it('says that a deactivated survey is gone', async () => {
   await openSurvey(await createSurvey({ active: false }));
 
-  expect(screen.getByText('Survey not found')).toBeOnTheScreen();
+  expect(await screen.findByText('Survey not found')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getButton, pressButton } from '../../support/app/screenActions';
 import { createMember } from '../../support/builders/members';
@@ -79,7 +79,7 @@ describe('the list', () => {
 
     await phone.navigate('Tabs', { screen: 'Notices' });
 
-    expect(getNoticesTab()).toHaveAccessibilityValue({ text: '1 unread' });
+    await waitFor(() => expect(getNoticesTab()).toHaveAccessibilityValue({ text: '1 unread' }));
   });
 
   it('marks everything as read', async () => {
@@ -88,8 +88,8 @@ describe('the list', () => {
 
     await pressButton(phone, 'Mark all read');
 
+    await waitFor(() => expect(getNoticesTab()).not.toHaveAccessibilityValue({ text: /unread/ }));
     expect(getUnreadButtons()).toEqual([]);
-    expect(getNoticesTab()).not.toHaveAccessibilityValue({ text: /unread/ });
   });
 
   it('filters by sender', async () => {
@@ -178,7 +178,7 @@ describe('a notice', () => {
   it.each(['unknown', '../users'])('is not found for noticeId=%s', async (id) => {
     await openNotice({ id });
 
-    expect(screen.getByText('Notice not found')).toBeOnTheScreen();
+    expect(await screen.findByText('Notice not found')).toBeOnTheScreen();
   });
 });
 
