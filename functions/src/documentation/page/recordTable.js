@@ -37,6 +37,8 @@ const FIELD_TITLES = {
   deductedPoints: '差し引いたポイント',
   alreadySpentPoints: '使用済みで引けなかったポイント',
   expectedPointsPerKey: 'かぎ 1 本あたりの平均ポイント',
+  outstandingPoints: '未使用残高',
+  submissionCount: '回答数',
   donationCount: '件数',
   orderCount: '件数',
   points: 'ポイント',
@@ -54,6 +56,9 @@ const VALUE_LABELS = {
   status: {
     active: '利用中',
     frozen: '停止中',
+    scheduled: '予約中',
+    published: '公開中',
+    withdrawn: '取り下げ',
     awaiting_pickup: '受け渡し待ち',
     handed_over: '受け渡し済み',
     donated: '寄付済み',
@@ -64,6 +69,11 @@ const VALUE_LABELS = {
     purchase_earn: 'お買い物',
     event_earn: 'イベント',
     adjustment: '訂正',
+    survey: 'アンケート',
+    lottery_win: '宝箱',
+    exchange: 'ポイント交換',
+    goods: '商品交換',
+    support: '寄付',
   },
 };
 

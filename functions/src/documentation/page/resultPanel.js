@@ -31,7 +31,9 @@ function getHeadline(status, body) {
 
 /** Unchanged rows would hide what an import changes. */
 function getTableRecords(body) {
-  return body.records?.filter((record) => record.action !== 'unchanged') ?? [body];
+  return (
+    body.records?.filter((record) => record.action !== 'unchanged') ?? [{ ...body, ...body.wallet }]
+  );
 }
 
 function renderFileLink(createElement, { objectUrl, fileName }) {
