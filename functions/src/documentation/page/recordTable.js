@@ -20,7 +20,8 @@ const FIELD_TITLES = {
   type: '種類',
   role: '役割',
   status: '状態',
-  amount: '会員のポイント増減',
+  amount: '会員の残高の増減',
+  currency: '単位',
   rewardPoints: '付与ポイント',
   pricePoints: '必要ポイント',
   stock: '在庫',
@@ -52,6 +53,7 @@ const FIELD_TITLES = {
 /** The labels of enumerated values, by field. */
 const VALUE_LABELS = {
   action: { create: '新規', update: '更新', unchanged: '変更なし' },
+  currency: { points: 'ポイント', keys: 'かぎ' },
   role: { town: '町', shop: '加盟店' },
   status: {
     active: '利用中',
