@@ -13,14 +13,13 @@ async function readBody(request: Request): Promise<Buffer> {
 
 async function extractFormFile(body: Buffer, contentType: string): Promise<Buffer> {
   const message = new Response(new Uint8Array(body), { headers: { 'Content-Type': contentType } });
-  const form = await message.formData().catch(() => []);
-  for (const [, value] of form) {
-    if (typeof value !== 'string') return Buffer.from(await value.arrayBuffer());
-  }
-  throw new Refusal('file_empty', 'The multipart body has no file', { field: 'body' });
+  const form = await message.formData().catch(() => undefined);
+  const file: unknown = form?.getAll('file')[0];
+  if (file instanceof Blob) return Buffer.from(await file.arrayBuffer());
+  throw new Refusal('file_empty', 'The multipart body has no field=file', { field: 'body' });
 }
 
-/** The file that a request carries, either as its whole body or in a multipart form. */
+/** The file that a request carries, either as its whole body or as the multipart field `file`. */
 export async function readUpload(request: Request): Promise<Buffer> {
   const body = await readBody(request);
   if (!request.is('multipart/form-data')) return body;
