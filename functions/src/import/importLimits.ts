@@ -1,7 +1,7 @@
 import { Refusal } from '../core/refusal';
 
-export const MAX_FILE_MEGABYTES = 5;
-export const MAX_DATA_ROWS = 10_000;
+const MAX_FILE_MEGABYTES = 5;
+const MAX_DATA_ROWS = 10_000;
 
 /** The most rows, the header included, that may precede the data. Empty rows do not count. */
 export const MAX_HEADING_ROWS = 20;
