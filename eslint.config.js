@@ -59,7 +59,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['tests/**'],
+    ignores: ['tests/**', 'bench/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {

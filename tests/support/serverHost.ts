@@ -13,14 +13,14 @@ const BODY_OPTIONS = {
  * Serves the dev functions from this process and points the client at them. Unlike the Functions
  * emulator under --inspect-functions, it handles requests concurrently. Returns the stop function.
  */
-export async function startFunctionsHost() {
+export async function startFunctionsHost(moreFunctions = {}) {
   const app = express().use(
     express.json(BODY_OPTIONS),
     express.text(BODY_OPTIONS),
     express.urlencoded(BODY_OPTIONS),
     express.raw({ ...BODY_OPTIONS, type: '*/*' }),
   );
-  for (const [name, handler] of Object.entries(functions)) {
+  for (const [name, handler] of Object.entries({ ...functions, ...moreFunctions })) {
     app.use(`/${name}`, (request, response) => handler(request, response));
   }
   const server = app.listen(0, '127.0.0.1');

@@ -4,8 +4,8 @@ import { wallets } from '@functions/ledger/wallets';
 
 /** The member's stored rows, oldest first. */
 export async function readRows(member) {
-  const rows = await readQuery(ledgerRows.where('memberId', '==', member.uid));
-  return rows.sort((first, second) => first.sequence - second.sequence);
+  const query = ledgerRows.where('memberId', '==', member.uid).orderBy('sequence', 'desc');
+  return (await readQuery(query)).reverse();
 }
 
 export async function readRowAmounts(member) {
