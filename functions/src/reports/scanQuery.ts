@@ -1,28 +1,22 @@
-import type { Query } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
-const DEFAULT_PAGE_SIZE = 5_000;
-
 /**
- * Yields every document of `query` with one page in memory. Only the fields of `schema` are
- * transferred, so it must name each field that the query orders by or filters by range. A field
- * named `id` receives the document's id.
+ * Yields the documents of `query` as they arrive, without holding them in memory. Only the fields
+ * of `schema` are transferred. It must name each field that the query orders by or filters by
+ * range, because the SDK resumes a broken stream from them. A field named `id` receives the
+ * document's id.
  */
 export async function* scanQuery<Schema extends z.ZodObject>(
   query: Query,
   schema: Schema,
-  pageSize = DEFAULT_PAGE_SIZE,
 ): AsyncGenerator<z.output<Schema>> {
   // The collection's converter would reject a document that has only some of its fields.
-  const firstPage = query
-    .withConverter(null)
-    .select(...Object.keys(schema.shape))
-    .limit(pageSize);
-  let page = firstPage;
-  while (true) {
-    const { docs } = await page.get();
-    for (const document of docs) yield schema.parse({ id: document.id, ...document.data() });
-    if (docs.length < pageSize) return;
-    page = firstPage.startAfter(docs.at(-1));
+  const projection = query.withConverter(null).select(...Object.keys(schema.shape));
+  // The SDK declares its stream of snapshots as a stream of bytes.
+  const documents =
+    projection.stream() as AsyncIterable<unknown> as AsyncIterable<QueryDocumentSnapshot>;
+  for await (const document of documents) {
+    yield schema.parse({ id: document.id, ...document.data() });
   }
 }

@@ -14,9 +14,6 @@ import { scanQuery } from './scanQuery';
 
 const MAX_LISTED_TEXTS = 100;
 
-/** One submission can hold 90 kB of text. */
-const SUBMISSION_PAGE_SIZE = 500;
-
 const questionResultSchema = questionSchema.pick({ type: true, text: true }).extend({
   answerCount: z.int().describe('The members who did not skip the question'),
   options: z.array(z.object({ text: z.string(), count: z.int() })),
@@ -36,7 +33,7 @@ type Submission = z.infer<typeof submissionSchema>;
 
 function scanSubmissions(survey: SurveyRecord): AsyncGenerator<Submission> {
   const submissions = surveyAnswers.where('surveyId', '==', survey.id).orderBy('createdAt');
-  return scanQuery(submissions, submissionSchema, SUBMISSION_PAGE_SIZE);
+  return scanQuery(submissions, submissionSchema);
 }
 
 function addAnswer(result: QuestionResult, answer: Answer | undefined): void {
