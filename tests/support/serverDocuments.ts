@@ -1,4 +1,6 @@
+import { auditLog } from '@functions/admin/auditLog';
 import { firestore } from '@functions/database/firestore';
+import { readQuery } from '@functions/database/readDocuments';
 
 /** The sorted names of the collections in which any document's id or data contains `text`. */
 export async function findCollectionsContaining(text) {
@@ -9,4 +11,9 @@ export async function findCollectionsContaining(text) {
     if (contents.includes(text)) names.push(collection.id);
   }
   return names.sort();
+}
+
+/** Filters in memory, so that a test's own query needs no index. */
+export async function findAuditEntries(field, value) {
+  return (await readQuery(auditLog)).filter((entry) => entry[field] === value);
 }

@@ -2,15 +2,14 @@ import { callAdmin } from '@dev/client/admin';
 import { signInWithPassword } from '@dev/client/auth';
 import { callFunction } from '@dev/client/callables';
 import { payShop, startMemberSession } from '@dev/client/members';
-import { auditLog } from '@functions/admin/auditLog';
 import { auth } from '@functions/database/firestore';
-import { readQuery } from '@functions/database/readDocuments';
 import { devices } from '@functions/push/devices';
 
 import { callSupportRoute, createTwoStepMember, PHONE_E164 } from '../../support/builders/account';
 import { createMember, getWallet } from '../../support/builders/members';
 import { createShopOperator } from '../../support/builders/operators';
 import { callAsTown, createShop } from '../../support/builders/town';
+import { findAuditEntries } from '../../support/serverDocuments';
 
 const NEW_EMAIL = 'corrected@example.jp';
 
@@ -23,7 +22,7 @@ async function signInAgain(login) {
 }
 
 function readAuditEntries(member) {
-  return readQuery(auditLog.where('targetId', '==', member.memberNumber));
+  return findAuditEntries('targetId', member.memberNumber);
 }
 
 let member;

@@ -1,8 +1,6 @@
 import { callAdmin } from '@dev/client/admin';
 import { callFunction } from '@dev/client/callables';
 import { setClock } from '@dev/client/control';
-import { auditLog } from '@functions/admin/auditLog';
-import { readQuery } from '@functions/database/readDocuments';
 
 import {
   createDonationItem,
@@ -13,6 +11,7 @@ import {
 import { createMember } from '../../support/builders/members';
 import { createShopOperator } from '../../support/builders/operators';
 import { callAsTown, createShop } from '../../support/builders/town';
+import { findAuditEntries } from '../../support/serverDocuments';
 
 let member;
 let item;
@@ -102,7 +101,7 @@ describe('the town', () => {
   it('leaves an audit entry for the handover', async () => {
     await handOverOrder(order);
 
-    expect(await readQuery(auditLog.where('targetId', '==', order.id))).toMatchObject([
+    expect(await findAuditEntries('targetId', order.id)).toMatchObject([
       { action: 'POST /v1/orders/:pickupCode/handover' },
     ]);
   });

@@ -1,6 +1,4 @@
 import { callFunction } from '@dev/client/callables';
-import { auditLog } from '@functions/admin/auditLog';
-import { readQuery } from '@functions/database/readDocuments';
 
 import {
   createCsv,
@@ -12,6 +10,7 @@ import {
 import { createMember } from '../../support/builders/members';
 import { getTownOperator } from '../../support/builders/operators';
 import { callAsTown, createShop } from '../../support/builders/town';
+import { findAuditEntries } from '../../support/serverDocuments';
 
 const HEADER = '名称,住所,緯度,経度';
 const SAKURA = { name: 'Sakura Sweets', address: '本町1-2-3', lat: 36.31, lng: 137.89 };
@@ -158,7 +157,7 @@ describe('shops', () => {
   test('audits an import with its counts', async () => {
     await importFile(TWO_SHOPS);
 
-    expect(await readQuery(auditLog.where('targetId', '==', 'shops'))).toMatchObject([
+    expect(await findAuditEntries('targetId', 'shops')).toMatchObject([
       { action: 'POST /v1/shops/import', details: { create: 2, update: 0, unchanged: 0 } },
     ]);
   });

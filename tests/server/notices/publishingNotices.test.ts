@@ -2,13 +2,12 @@ import { callAdmin } from '@dev/client/admin';
 import { callFunction } from '@dev/client/callables';
 import { runSchedules, setClock } from '@dev/client/control';
 import functions from '@dev/functions/index';
-import { auditLog } from '@functions/admin/auditLog';
-import { readQuery } from '@functions/database/readDocuments';
 
 import { createMember } from '../../support/builders/members';
 import { createNotice, registerDevice } from '../../support/builders/notices';
 import { createShopOperator } from '../../support/builders/operators';
 import { callAsTown, createEvent, createShop } from '../../support/builders/town';
+import { findAuditEntries } from '../../support/serverDocuments';
 import { deliverPushMessages } from '../../support/serverPush';
 
 const CONTENT = { title: 'New sweets', body: 'From today.' };
@@ -55,7 +54,7 @@ it('does not push an edit', async () => {
 it('audits the publication', async () => {
   const notice = await createNotice(CONTENT);
 
-  expect(await readQuery(auditLog.where('targetId', '==', notice.id))).toMatchObject([
+  expect(await findAuditEntries('targetId', notice.id)).toMatchObject([
     { action: 'POST /v1/notices', details: CONTENT },
   ]);
 });

@@ -2,12 +2,11 @@ import { callAdmin } from '@dev/client/admin';
 import { callFunction } from '@dev/client/callables';
 import { payShop } from '@dev/client/members';
 import { launchChromium } from '@dev/scripts/launchChromium';
-import { auditLog } from '@functions/admin/auditLog';
-import { readQuery } from '@functions/database/readDocuments';
 
 import { createMember } from '../../support/builders/members';
 import { createShopOperator } from '../../support/builders/operators';
 import { callAsTown, createShop } from '../../support/builders/town';
+import { findAuditEntries } from '../../support/serverDocuments';
 import { decodeQrCode } from '../../support/qrCode';
 
 function replaceQrToken(shop, body = {}) {
@@ -134,6 +133,6 @@ test('audits a replacement with its reason', async () => {
 
   await replaceQrToken(shop, { reason: 'Poster lost' });
 
-  const entries = await readQuery(auditLog.where('reason', '==', 'Poster lost'));
+  const entries = await findAuditEntries('reason', 'Poster lost');
   expect(entries).toMatchObject([{ targetId: shop.id }]);
 });
