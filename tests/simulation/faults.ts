@@ -48,7 +48,8 @@ async function failPushGateway(simulation, phone) {
   const previousRowCount = simulation.model.rows.length;
   await deliverNewCommand(simulation, phone, 'operator');
   const createdAt = new Date(simulation.model.nowMs).toISOString();
-  const { docs } = await pushOutbox.where('createdAt', '==', createdAt).get();
+  const outbox = await pushOutbox.get();
+  const docs = outbox.docs.filter((document) => document.get('createdAt') === createdAt);
   const runTrigger = ({ id }) => functions.sendPushMessage.run({ params: { messageId: id } });
 
   await updateStandInState({ isPushFailing: true, pushOutbox: [] });
