@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CallableDefinitions, RefusalDefinitions } from './definitions';
+import type { CallableDefinitions } from './definitions';
 import { walletSchema } from './ledger';
 import { emptySchema, instantSchema } from './primitives';
 
@@ -21,5 +21,3 @@ export const accountCallables = {
   /** Needs a session whose password was entered within the last 10 minutes. */
   deleteAccount: { request: emptySchema, response: emptySchema },
 } satisfies CallableDefinitions;
-
-export const accountRefusals = {} satisfies RefusalDefinitions;

@@ -4,9 +4,6 @@ import type { CallableDefinitions, RefusalDefinitions } from './definitions';
 import { pageCursorSchema } from './pageCursor';
 import { emptySchema, idSchema, instantSchema } from './primitives';
 
-/** A notice's link is this prefix followed by its id. */
-export const NOTICE_LINK_PREFIX = 'machikagi://notices/';
-
 export const NOTICE_PAGE_SIZE = 20;
 
 export const senderTypeSchema = z.enum(['town', 'shop']);

@@ -14,9 +14,6 @@ export const RECENT_PAYMENT_WINDOW_MS = 10 * 60_000;
 export const QR_TOKEN_LENGTH = 12;
 export const qrTokenSchema = createDigitsSchema(QR_TOKEN_LENGTH);
 
-/** A shop's QR code holds this prefix followed by its `qrToken`. */
-export const PAYMENT_LINK_PREFIX = 'machikagi://pay/';
-
 export const receiptSchema = z.object({
   transactionNumber: z.string(),
   shopName: z.string(),

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { accountRefusals } from './account';
 import type { RefusalDefinitions } from './definitions';
 import { exchangeRefusals } from './exchange';
 import { ledgerRefusals } from './ledger';
@@ -21,7 +20,6 @@ export const refusals = {
     ja: '入力内容が正しくありません。確認してもう一度お試しください。',
     en: 'Something in this request is not valid. Please check it and try again.',
   },
-  ...accountRefusals,
   ...exchangeRefusals,
   ...ledgerRefusals,
   ...lotteryRefusals,

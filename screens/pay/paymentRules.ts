@@ -1,4 +1,5 @@
-import { MAX_PAYMENT_POINTS, PAYMENT_LINK_PREFIX, qrTokenSchema } from '@contract/payments';
+import { PAYMENT_LINK_PREFIX } from '@contract/links';
+import { MAX_PAYMENT_POINTS, qrTokenSchema } from '@contract/payments';
 
 export type KeypadKey = '0' | '00' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | 'delete';
 

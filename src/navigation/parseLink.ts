@@ -1,5 +1,4 @@
-import { NOTICE_LINK_PREFIX } from '@contract/notices';
-import { PAYMENT_LINK_PREFIX } from '@contract/payments';
+import { HISTORY_LINK, NOTICE_LINK_PREFIX, PAYMENT_LINK_PREFIX } from '@contract/links';
 
 import type { RootStackParamList } from './routes';
 
@@ -8,8 +7,6 @@ type LinkedRouteName = 'PaymentAmount' | 'NoticeDetail' | 'History';
 export type LinkedRoute = {
   [Name in LinkedRouteName]: { name: Name; params: RootStackParamList[Name] };
 }[LinkedRouteName];
-
-const HISTORY_LINK = 'machikagi://history';
 
 /** The route that `url` opens, or null. The server checks the token or id, and says what is wrong. */
 export function parseLink(url: string): LinkedRoute | null {

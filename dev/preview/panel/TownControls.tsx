@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { z } from 'zod';
 
+import { PAYMENT_LINK_PREFIX } from '@contract/links';
+
 import { callAdmin } from '../../client/admin';
 import { signInWithPassword } from '../../client/auth';
 import { DEMO_SPOTS } from '../../demoTown/demoSpots';
@@ -59,7 +61,10 @@ export default function TownControls({ device }: Props): ReactElement {
           <code>{qrToken}</code>
           <small>Open Pay first</small>
         </span>
-        <button className="primary" onClick={() => device.scans.emit(`machikagi://pay/${qrToken}`)}>
+        <button
+          className="primary"
+          onClick={() => device.scans.emit(PAYMENT_LINK_PREFIX + qrToken)}
+        >
           Scan this code
         </button>
       </div>

@@ -1,3 +1,4 @@
+import { HISTORY_LINK } from '@contract/links';
 import type { Locale } from '@contract/primitives';
 
 import type { AdminContext } from '../admin/adminRoute';
@@ -5,8 +6,6 @@ import { writeAuditEntry } from '../admin/auditLog';
 import type { Writer } from '../database/firestore';
 import type { LedgerRow } from '../ledger/rows';
 import { queuePushMessage } from '../push/outbox';
-
-const HISTORY_LINK = 'machikagi://history';
 
 function getPushTitle(row: LedgerRow): Record<Locale, string> {
   const points = `${Math.abs(row.amount).toLocaleString('ja-JP')} P`;

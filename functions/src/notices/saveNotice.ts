@@ -1,4 +1,4 @@
-import { NOTICE_LINK_PREFIX } from '@contract/notices';
+import { NOTICE_LINK_PREFIX } from '@contract/links';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { queuePushMessage, type PushContent } from '../push/outbox';

@@ -1,4 +1,4 @@
-import { PAYMENT_LINK_PREFIX } from '@contract/payments';
+import { PAYMENT_LINK_PREFIX } from '@contract/links';
 import escapeHtml from 'escape-html';
 import QRCode from 'qrcode';
 
