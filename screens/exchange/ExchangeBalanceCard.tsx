@@ -24,7 +24,7 @@ export default function ExchangeBalanceCard({
 
   return (
     <View style={styles.card}>
-      <Gradient name="balance" style={StyleSheet.absoluteFill} />
+      <Gradient name="balance" isDiagonal style={StyleSheet.absoluteFill} />
       <View accessible style={styles.balance}>
         <AppText variant="secondary" color="white">
           {t('exchange.balance')}

@@ -21,7 +21,7 @@ import ItemDetails from './ItemDetails';
 import ItemFooter from './ItemFooter';
 import { getTextGroup } from './itemRules';
 
-/** What the dialog shows and sends. A refresh must not change the price under the member's finger. */
+/** What the dialog shows and sends. A refresh must not change the price while it is open. */
 type Offer = { item: ExchangeItem; balance: number };
 
 export default function ExchangeItemScreen({

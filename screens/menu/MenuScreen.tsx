@@ -37,7 +37,7 @@ export default function MenuScreen(): ReactElement {
         <MenuRow
           icon="gift-outline"
           tint="lilac"
-          title={t('menu.orders')}
+          title={t('exchange.orders.title')}
           onPress={() => navigate('Orders')}
         />
       </ListSection>
@@ -51,7 +51,7 @@ export default function MenuScreen(): ReactElement {
         <MenuRow
           icon="notifications-outline"
           tint="coral"
-          title={t('menu.notificationSettings')}
+          title={t('push.title')}
           onPress={() => navigate('NotificationSettings')}
         />
         <MenuRow

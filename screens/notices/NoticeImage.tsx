@@ -24,6 +24,7 @@ export default function NoticeImage({ url }: NoticeImageProps): ReactElement {
   return (
     <Image
       accessible
+      role="img"
       accessibilityLabel={t('notices.image')}
       source={url}
       contentFit="contain"

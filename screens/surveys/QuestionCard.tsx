@@ -66,6 +66,8 @@ export default function QuestionCard({
             label={question.text}
             isLabelHidden
             multiline
+            // iOS keeps the caret above the keyboard only in a field that does not scroll itself.
+            scrollEnabled={false}
             maxLength={MAX_ANSWER_LENGTH}
             readOnly={isDisabled}
             hint={t('surveys.question.length', {

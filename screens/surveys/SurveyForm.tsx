@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import AppText from '@/components/AppText';
 import Banner from '@/components/Banner';
@@ -26,6 +27,7 @@ type SurveyFormProps = { survey: Survey };
 export default function SurveyForm({ survey }: SurveyFormProps): ReactElement {
   const { t, locale } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const isMotionReduced = useReducedMotion();
   const { questions } = survey;
   const { answers, setAnswer } = useSurveyDraft(questions);
   const { submitAnswers, isSubmitting, error } = useSurveySubmission(survey);
@@ -48,7 +50,7 @@ export default function SurveyForm({ survey }: SurveyFormProps): ReactElement {
       getRefusalMessage('answer_invalid', locale, { questionNumber: firstInvalidIndex + 1 }),
     );
     const offset = questionOffsets.current[firstInvalidIndex] ?? 0;
-    scrollViewRef.current?.scrollTo({ y: offset - spacing.md });
+    scrollViewRef.current?.scrollTo({ y: offset - spacing.md, animated: !isMotionReduced });
   }
 
   const progress = (

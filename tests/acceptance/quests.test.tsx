@@ -8,8 +8,8 @@ import {
   earnCheckInKey,
   openQuests,
   openTreasureBoxScreen,
-  pressButton,
 } from '../support/app/questActions';
+import { pressButton } from '../support/app/screenActions';
 import { createMember, getWallet } from '../support/builders/members';
 import {
   createAdvert,
@@ -33,7 +33,7 @@ test('check 4: three adverts give three keys, and a fourth is refused', async ()
   expect(screen.getByText('0/3 today')).toBeOnTheScreen();
 
   for (const slotName of ['Key 1', 'Key 2', 'Key 3']) await earnAdvertKey(phone, slotName);
-  await pressButton(/3\/3 today/);
+  await pressButton(phone, /3\/3 today/);
 
   expect(await screen.findByText('Daily limit reached.')).toBeOnTheScreen();
   expect(screen.queryByTestId('video')).toBeNull();
@@ -46,7 +46,7 @@ test('check 5: a second check-in at one spot on one day is refused', async () =>
   const phone = await openQuests(member);
 
   await earnCheckInKey(phone, spot);
-  await pressButton('Spot A: done today');
+  await pressButton(phone, 'Spot A: done today');
 
   expect(await screen.findByText('Already checked in today.')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 key')).toBeOnTheScreen();
@@ -72,7 +72,7 @@ test('check 7: opening the box takes one of two keys, and the prize appears in H
   await setPrizes([{ points: 10, weight: 1 }]);
   const phone = await openTreasureBoxScreen(member);
 
-  await confirmBoxOpening();
+  await confirmBoxOpening(phone);
 
   expect(await screen.findByLabelText('You won 10 P')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 key')).toBeOnTheScreen();

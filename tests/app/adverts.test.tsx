@@ -3,13 +3,8 @@ import { Platform } from 'react-native';
 
 import { advanceClock, setClock } from '@dev/client/control';
 
-import {
-  earnAdvertKey,
-  finishAdvert,
-  openQuests,
-  pressButton,
-  startAdvert,
-} from '../support/app/questActions';
+import { earnAdvertKey, finishAdvert, openQuests, startAdvert } from '../support/app/questActions';
+import { pressButton } from '../support/app/screenActions';
 import { createMember } from '../support/builders/members';
 import { createAdvert, QUEST_NOON, watchAdverts } from '../support/builders/quests';
 import { callAsTown } from '../support/builders/town';
@@ -29,7 +24,7 @@ describe('while an advert plays', () => {
 
   beforeEach(async () => {
     phone = await openQuests(member);
-    await startAdvert();
+    await startAdvert(phone);
   });
 
   it('shows the sponsor and the remaining time', async () => {
@@ -40,13 +35,13 @@ describe('while an advert plays', () => {
   });
 
   it('mutes the video', async () => {
-    await pressButton('Mute');
+    await pressButton(phone, 'Mute');
 
     expect(screen.getByTestId('video')).toHaveProp('isMuted', true);
   });
 
   it('pauses and warns before closing', async () => {
-    await pressButton('Close');
+    await pressButton(phone, 'Close');
 
     expect(await screen.findByText('Stop watching?')).toBeOnTheScreen();
     expect(screen.getByTestId('video')).toHaveProp('isPaused', true);
@@ -61,19 +56,18 @@ describe('while an advert plays', () => {
   }
 
   it('resumes when the member keeps watching', async () => {
-    await pressButton('Close');
+    await pressButton(phone, 'Close');
 
-    await pressButton('Keep watching');
+    await pressButton(phone, 'Keep watching');
 
     expect(screen.getByTestId('video')).toHaveProp('isPaused', false);
   });
 
   it('grants nothing when the member leaves', async () => {
-    await pressButton('Close');
+    await pressButton(phone, 'Close');
 
-    await pressButton('Leave');
+    await pressButton(phone, 'Leave');
 
-    await phone.waitForIdle();
     expect(screen.getByText('0/3 today')).toBeOnTheScreen();
     expect(network.getCallCount('claimAdvertKey')).toBe(0);
   });
@@ -105,7 +99,7 @@ describe('while an advert plays', () => {
 
   it('grants the key for a new playback after an error', async () => {
     await phone.failVideo();
-    await pressButton('Watch from the start');
+    await pressButton(phone, 'Watch from the start');
     await screen.findByTestId('video');
 
     await finishAdvert(phone);
@@ -118,7 +112,7 @@ describe('while an advert plays', () => {
     await finishAdvert(phone);
     await screen.findByText('Try again later');
 
-    await pressButton('Retry');
+    await pressButton(phone, 'Retry');
 
     expect(await screen.findByText('You now have 1 key.')).toBeOnTheScreen();
   });
@@ -137,7 +131,7 @@ describe('while an advert plays', () => {
     network.dropRequest('claimAdvertKey');
     await finishAdvert(phone);
 
-    await pressButton('Back to quests');
+    await pressButton(phone, 'Back to quests');
 
     expect(await screen.findByText('Leave without your key?')).toBeOnTheScreen();
   });
@@ -153,9 +147,8 @@ describe('while an advert plays', () => {
   it('leads from the earned key to the treasure box', async () => {
     await finishAdvert(phone);
 
-    await pressButton('Go to the treasure box');
+    await pressButton(phone, 'Go to the treasure box');
 
-    await phone.waitForIdle();
     expect(phone.getRouteName()).toBe('TreasureBox');
   });
 });
@@ -170,21 +163,21 @@ it('says so when the town has no adverts', async () => {
 });
 
 it("shows the server's refusal, and no advert, when the screen is out of date", async () => {
-  await openQuests(member);
+  const phone = await openQuests(member);
   await watchAdverts(member, 'video', 3);
 
-  await pressButton('Key 1: watch an advert');
+  await pressButton(phone, 'Key 1: watch an advert');
 
   expect(await screen.findByText('Daily limit reached.')).toBeOnTheScreen();
   expect(screen.queryByTestId('video')).toBeNull();
 });
 
 it('offers Retry when the playback cannot be started', async () => {
-  await openQuests(member);
+  const phone = await openQuests(member);
   network.dropRequest('startAdvertPlayback', { times: 1 });
-  await pressButton('Key 1: watch an advert');
+  await pressButton(phone, 'Key 1: watch an advert');
 
-  await pressButton('Retry');
+  await pressButton(phone, 'Retry');
 
   expect(await screen.findByTestId('video')).toHaveProp('url', advert.videoUrl);
 });

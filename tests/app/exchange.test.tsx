@@ -185,6 +185,7 @@ describe('the confirm dialog', () => {
     await phone.restart();
 
     expect(await screen.findByText(PICKUP_CODE_PATTERN)).toBeOnTheScreen();
+    expect((await getWallet(member)).points).toBe(200);
   });
 
   it('says "Try again later" and takes no stock when the request is lost', async () => {

@@ -4,7 +4,8 @@ import { Linking } from 'react-native';
 import { setClock } from '@dev/client/control';
 import { checkInAtSpot } from '@dev/client/quests';
 
-import { getPositionAt, openQuests, pressButton } from '../support/app/questActions';
+import { getPositionAt, openQuests } from '../support/app/questActions';
+import { pressButton } from '../support/app/screenActions';
 import { createMember, getWallet } from '../support/builders/members';
 import {
   createAdvert,
@@ -32,9 +33,9 @@ describe('the quests screen', () => {
 
   it('offers Retry when it cannot be loaded', async () => {
     network.dropRequest('getQuests', { times: 1 });
-    await openQuests(member);
+    const phone = await openQuests(member);
 
-    await pressButton('Retry');
+    await pressButton(phone, 'Retry');
 
     expect(await screen.findByText('0/3 today')).toBeOnTheScreen();
   });
@@ -112,20 +113,33 @@ describe('steps', () => {
   });
 
   it('reads the steps once the member grants the permission', async () => {
-    await openQuests(member, { stepCount: 1_234, pedometerPermission: 'undetermined' });
+    const phone = await openQuests(member, {
+      stepCount: 1_234,
+      pedometerPermission: 'undetermined',
+    });
 
-    await pressButton('Use my steps');
+    await pressButton(phone, 'Use my steps');
 
     expect(await screen.findByText('1,234 steps')).toBeOnTheScreen();
   });
 
   it('leads to Settings when the permission is blocked', async () => {
-    await openQuests(member, { pedometerPermission: 'blocked' });
+    const phone = await openQuests(member, { pedometerPermission: 'blocked' });
 
-    await pressButton('Settings');
+    await pressButton(phone, 'Settings');
 
     expect(screen.getByText('Step access needed')).toBeOnTheScreen();
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('reads the steps on return from Settings with the permission', async () => {
+    const phone = await openQuests(member, { stepCount: 1_234, pedometerPermission: 'blocked' });
+    await phone.sendToBackground();
+    await phone.setDevice({ pedometerPermission: 'granted' });
+
+    await phone.returnToForeground();
+
+    expect(await screen.findByText('1,234 steps')).toBeOnTheScreen();
   });
 
   it.each([
@@ -174,55 +188,72 @@ describe('the town walk', () => {
     ['switched off', 'disabled', /Location is switched off/],
     ['not found', 'unavailable', /Your position was not found/],
   ])('explains a position that is %s', async (_description, position, expectedText) => {
-    await openQuests(member, { position });
+    const phone = await openQuests(member, { position });
 
-    await pressButton('Check in at Clock Tower');
+    await pressButton(phone, 'Check in at Clock Tower');
 
     expect(await screen.findByTestId('dialog')).toHaveTextContent(expectedText);
   });
 
   it('shows "Location needed" with a Settings button when the permission is blocked', async () => {
-    await openQuests(member, { locationPermission: 'blocked' });
+    const phone = await openQuests(member, { locationPermission: 'blocked' });
 
-    await pressButton('Settings');
+    await pressButton(phone, 'Settings');
 
     expect(screen.getByText('Location needed')).toBeOnTheScreen();
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('asks for the permission at the first check-in', async () => {
-    await openQuests(member, { locationPermission: 'undetermined', position: getPositionAt(spot) });
+  it('shows the distances on return from Settings with the permission', async () => {
+    const position = getPositionAt(getCoordinatesAt(40));
+    const phone = await openQuests(member, { locationPermission: 'blocked', position });
+    await phone.sendToBackground();
+    await phone.setDevice({ locationPermission: 'granted' });
 
-    await pressButton('Check in at Clock Tower');
+    await phone.returnToForeground();
+
+    expect(await screen.findByText('40 m away')).toBeOnTheScreen();
+  });
+
+  it('asks for the permission at the first check-in', async () => {
+    const phone = await openQuests(member, {
+      locationPermission: 'undetermined',
+      position: getPositionAt(spot),
+    });
+
+    await pressButton(phone, 'Check in at Clock Tower');
 
     expect(await screen.findByText('You earned a key!')).toBeOnTheScreen();
   });
 
   it('sends nothing when the member denies the permission', async () => {
-    await openQuests(member, { locationPermission: 'undetermined', promptAnswer: 'denied' });
+    const phone = await openQuests(member, {
+      locationPermission: 'undetermined',
+      promptAnswer: 'denied',
+    });
 
-    await pressButton('Check in at Clock Tower');
+    await pressButton(phone, 'Check in at Clock Tower');
 
     expect(await screen.findByTestId('dialog')).toHaveTextContent(/Location needed/);
     expect(network.getCallCount('createCheckIn')).toBe(0);
   });
 
   it("shows the server's refusal when the list is out of date", async () => {
-    await openQuests(member, { position: getPositionAt(spot) });
+    const phone = await openQuests(member, { position: getPositionAt(spot) });
     await checkInAtSpot(member, spot);
 
-    await pressButton('Check in at Clock Tower');
+    await pressButton(phone, 'Check in at Clock Tower');
 
     expect(await screen.findByText('Already checked in today.')).toBeOnTheScreen();
   });
 
   it('grants one key on Retry after a lost response', async () => {
-    await openQuests(member, { position: getPositionAt(spot) });
+    const phone = await openQuests(member, { position: getPositionAt(spot) });
     network.dropResponse('createCheckIn', { times: 1 });
-    await pressButton('Check in at Clock Tower');
+    await pressButton(phone, 'Check in at Clock Tower');
     await screen.findByText('Try again later');
 
-    await pressButton('Retry');
+    await pressButton(phone, 'Retry');
 
     expect(await screen.findByText('You earned a key!')).toBeOnTheScreen();
     expect((await getWallet(member)).keys).toBe(1);
@@ -230,20 +261,20 @@ describe('the town walk', () => {
 
   it('draws the radius of each spot on the map', async () => {
     await createSpot({ name: 'Library', ...getCoordinatesAt(500) });
-    await openQuests(member);
+    const phone = await openQuests(member);
 
-    await pressButton('Map');
+    await pressButton(phone, 'Map');
 
     expect(await screen.findAllByTestId('map-circle')).toHaveLength(2);
   });
 
   it('checks in at the spot that is selected on the map', async () => {
     const library = await createSpot({ name: 'Library', ...getCoordinatesAt(50) });
-    await openQuests(member, { position: getPositionAt(spot) });
-    await pressButton('Map');
-    await pressButton('Library');
+    const phone = await openQuests(member, { position: getPositionAt(spot) });
+    await pressButton(phone, 'Map');
+    await pressButton(phone, 'Library');
 
-    await pressButton('Check in at Library');
+    await pressButton(phone, 'Check in at Library');
 
     expect(await screen.findByText(`You checked in at ${library.name}.`)).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { confirmBoxOpening, openTreasureBoxScreen, pressButton } from '../support/app/questActions';
+import { confirmBoxOpening, openTreasureBoxScreen } from '../support/app/questActions';
+import { pressButton } from '../support/app/screenActions';
 import { createMember, getWallet } from '../support/builders/members';
 import { earnKeys, setNextRandomInts, setPrizes } from '../support/builders/quests';
 import { network } from '../support/renderApp';
@@ -30,30 +31,30 @@ it('shows the top prize and the odds of each prize', async () => {
 });
 
 it('says before opening that the key cannot be returned', async () => {
-  await openTreasureBoxScreen(member);
+  const phone = await openTreasureBoxScreen(member);
 
-  await pressButton('Open with 1 key');
+  await pressButton(phone, 'Open with 1 key');
 
   expect(screen.getByTestId('dialog')).toHaveTextContent(/The key cannot be returned/);
   expect(network.getCallCount('openTreasureBox')).toBe(0);
 });
 
 it('opens a second box, which ends in no prize', async () => {
-  await openTreasureBoxScreen(member);
-  await confirmBoxOpening();
-  await pressButton('Open another');
+  const phone = await openTreasureBoxScreen(member);
+  await confirmBoxOpening(phone);
+  await pressButton(phone, 'Open another');
 
-  await pressButton('Open');
+  await pressButton(phone, 'Open');
 
   expect(await screen.findByText('No prize')).toBeOnTheScreen();
   expect(await getWallet(member)).toEqual({ points: 10, keys: 0 });
 });
 
 it('disables the button while the box opens', async () => {
-  await openTreasureBoxScreen(member);
+  const phone = await openTreasureBoxScreen(member);
   const heldResponse = network.holdResponse('openTreasureBox');
 
-  await confirmBoxOpening();
+  await confirmBoxOpening(phone);
 
   expect(await screen.findByRole('button', { name: 'Opening' })).toBeDisabled();
   await heldResponse.release();
@@ -62,9 +63,8 @@ it('disables the button while the box opens', async () => {
 it('leads a member without keys to the quests', async () => {
   const phone = await openTreasureBoxScreen(await createMember());
 
-  await pressButton('Go to quests');
+  await pressButton(phone, 'Go to quests');
 
-  await phone.waitForIdle();
   expect(phone.getRouteName()).toBe('Quests');
 });
 
@@ -79,12 +79,12 @@ it('cannot be opened without a prize table', async () => {
 
 it('keeps the key and shows the new odds when they change behind the confirm', async () => {
   const phone = await openTreasureBoxScreen(member);
-  await pressButton('Open with 1 key');
+  await pressButton(phone, 'Open with 1 key');
   await setPrizes([{ points: 1, weight: 1 }]);
   await phone.sendToBackground();
   await phone.returnToForeground();
 
-  await pressButton('Open');
+  await pressButton(phone, 'Open');
 
   expect(await screen.findByText(/The odds have changed/)).toBeOnTheScreen();
   expect(screen.getByText('Win up to 1 P!')).toBeOnTheScreen();
@@ -92,10 +92,10 @@ it('keeps the key and shows the new odds when they change behind the confirm', a
 });
 
 it('shows the first draw when the response is lost', async () => {
-  await openTreasureBoxScreen(member);
+  const phone = await openTreasureBoxScreen(member);
   network.dropResponse('openTreasureBox');
 
-  await confirmBoxOpening();
+  await confirmBoxOpening(phone);
 
   expect(await screen.findByLabelText('You won 10 P')).toBeOnTheScreen();
   expect(await getWallet(member)).toEqual({ points: 10, keys: 1 });
@@ -105,7 +105,7 @@ it('shows the first draw after a restart when no answer arrived', async () => {
   const phone = await openTreasureBoxScreen(member);
   network.dropResponse('openTreasureBox');
   network.dropRequest('resolvePendingRequest', { times: 1 });
-  await confirmBoxOpening();
+  await confirmBoxOpening(phone);
   await screen.findByText('The result is not confirmed');
 
   await phone.restart();
@@ -114,11 +114,23 @@ it('shows the first draw after a restart when no answer arrived', async () => {
   expect(await getWallet(member)).toEqual({ points: 10, keys: 1 });
 });
 
+it('shows the first draw on Retry when no answer arrived', async () => {
+  const phone = await openTreasureBoxScreen(member);
+  network.dropResponse('openTreasureBox');
+  network.dropRequest('resolvePendingRequest', { times: 1 });
+  await confirmBoxOpening(phone);
+
+  await pressButton(phone, 'Retry');
+
+  expect(await screen.findByLabelText('You won 10 P')).toBeOnTheScreen();
+  expect(await getWallet(member)).toEqual({ points: 10, keys: 1 });
+});
+
 it('keeps the key when the request is lost', async () => {
-  await openTreasureBoxScreen(member);
+  const phone = await openTreasureBoxScreen(member);
   network.dropRequest('openTreasureBox');
 
-  await confirmBoxOpening();
+  await confirmBoxOpening(phone);
 
   expect(await screen.findByText('Try again later')).toBeOnTheScreen();
   expect((await getWallet(member)).keys).toBe(2);
@@ -126,9 +138,9 @@ it('keeps the key when the request is lost', async () => {
 
 it('offers Retry when the odds cannot be loaded', async () => {
   network.dropRequest('getTreasureBox', { times: 1 });
-  await openTreasureBoxScreen(member);
+  const phone = await openTreasureBoxScreen(member);
 
-  await pressButton('Retry');
+  await pressButton(phone, 'Retry');
 
   expect(await screen.findByText('Win up to 500 P!')).toBeOnTheScreen();
 });

@@ -29,6 +29,20 @@ export const scenarios: Scenarios = {
     await phone.capture('noPrize');
   },
 
+  async notOpened(phone, town) {
+    await openScreen(phone, town.regular);
+    await phone.tap('lottery.open');
+    phone.fail('openTreasureBox');
+    await phone.tap('lottery.confirm.submit');
+    await phone.waitFor('lottery.notOpened');
+    await phone.capture('dialog');
+    await phone.tap('common.close');
+    await phone.tap('lottery.open');
+    phone.hang('openTreasureBox');
+    await phone.tap('lottery.confirm.submit');
+    await phone.capture('busy');
+  },
+
   async noKeys(phone, town) {
     const wallet = { points: 0, keys: 0 };
     phone.rewrite('getHome', (home) => ({ ...home, wallet }));

@@ -25,6 +25,8 @@ export const scenarios: Scenarios = {
   async quests(phone, town) {
     await openQuests(phone, town);
     await phone.capture('top');
+    await phone.scrollToEnd();
+    await phone.capture('end');
     await phone.tap('quests.town.map');
     await phone.capture('map');
     await phone.tap('quests.location.showCurrent');
@@ -33,8 +35,14 @@ export const scenarios: Scenarios = {
 
   async loading(phone, town) {
     await phone.launch({ member: town.regular });
+    await phone.scrollToEnd();
+    await phone.capture('homeSteps');
+    phone.fail('getQuests');
+    await phone.navigate('SpotMap');
+    await phone.capture('error');
     phone.hang('getQuests');
     await phone.navigate('Quests');
+    await phone.capture('skeleton');
   },
 
   async complete(phone, town) {

@@ -8,7 +8,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useReconnect } from '@/hooks/useReconnect';
 import { useTranslation } from '@/hooks/useTranslation';
 import { playHaptic } from '@/utils/haptics';
-import { RefusedError } from '@services/apiClient';
+import { isRefusedFor } from '@/utils/isRefusedFor';
 
 import { QUESTS_QUERY_KEY } from '../useQuestsQuery';
 import AdvertMessage from './AdvertMessage';
@@ -37,7 +37,7 @@ export default function AdvertClaim({
     },
     onError: () => playHaptic('error'),
   });
-  const isExpired = error instanceof RefusedError && error.details.reason === 'playback_expired';
+  const isExpired = isRefusedFor(error, 'playback_expired');
   const leaveGuard = useLeaveGuard(!data && !isExpired);
 
   useEffect(() => claimKey({ advertPlaybackId }), [claimKey, advertPlaybackId]);

@@ -7,7 +7,7 @@ import Screen from '@/components/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** Takes the player's place. `children` are the actions above "Back to quests". */
+/** Replaces the player. `children` are the actions above "Back to quests". */
 export default function AdvertMessage({ children, ...stateProps }: EmptyStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -49,6 +49,7 @@ export default function AdvertScreen({ route }: RootScreenProps<'Advert'>): Reac
     return (
       <AdvertFrame>
         <ActivityIndicator
+          accessible
           size="large"
           color={colors.white}
           aria-label={t('common.loading')}

@@ -1,12 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceClock } from '@dev/client/control';
 
 import { renderApp } from '../renderApp';
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from './screenActions';
 
 export async function openQuests(member, device = {}) {
   const phone = await renderApp({ member, device });
@@ -24,8 +21,8 @@ export function getPositionAt({ lat, lng }, accuracyM = 10) {
   return { lat, lng, accuracyM };
 }
 
-export async function startAdvert(slotName = 'Key 1') {
-  await pressButton(`${slotName}: watch an advert`);
+export async function startAdvert(phone, slotName = 'Key 1') {
+  await pressButton(phone, `${slotName}: watch an advert`);
   await screen.findByTestId('video');
 }
 
@@ -37,21 +34,20 @@ export async function finishAdvert(phone) {
 
 /** Watches one advert, and returns to the quests. */
 export async function earnAdvertKey(phone, slotName) {
-  await startAdvert(slotName);
+  await startAdvert(phone, slotName);
   await finishAdvert(phone);
   await screen.findByText('You earned a key!');
-  await pressButton('Back to quests');
-  await phone.waitForIdle();
+  await pressButton(phone, 'Back to quests');
 }
 
 export async function earnCheckInKey(phone, spot) {
   await phone.setDevice({ position: getPositionAt(spot) });
-  await pressButton(`Check in at ${spot.name}`);
+  await pressButton(phone, `Check in at ${spot.name}`);
   await screen.findByText('You earned a key!');
-  await pressButton('Close');
+  await pressButton(phone, 'Close');
 }
 
-export async function confirmBoxOpening() {
-  await pressButton('Open with 1 key');
-  await pressButton('Open');
+export async function confirmBoxOpening(phone) {
+  await pressButton(phone, 'Open with 1 key');
+  await pressButton(phone, 'Open');
 }
