@@ -131,13 +131,20 @@ describe('the confirm dialog', () => {
     expect(network.getCallCount('createExchange')).toBe(1);
   });
 
-  it('refuses a changed price, and then shows the new one', async () => {
+  it('refuses a changed price', async () => {
     await changeItem({ pricePoints: 400 });
 
     await confirmExchange();
 
     expect(screen.getByText(/The price has changed to 400 P/)).toBeOnTheScreen();
+  });
+
+  it('shows the new price after refusing the old one', async () => {
+    await changeItem({ pricePoints: 400 });
+    await confirmExchange();
+
     await pressDialogButton(phone, 'Close');
+
     expect(screen.getByLabelText('400 P')).toBeOnTheScreen();
   });
 

@@ -69,7 +69,7 @@ describe('steps', () => {
 
     await renderApp({ member });
 
-    expect(screen.getByText('Today’s steps')).toBeOnTheScreen();
+    expect(screen.getByText("Today's steps")).toBeOnTheScreen();
     expect(screen.queryByText(/next key/)).toBeNull();
   });
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { setClock } from '@dev/client/control';
 
@@ -130,6 +131,18 @@ describe('the form', () => {
     expect(screen.getByText('This survey has closed.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
     expect(screen.getByLabelText('Anything else?')).toHaveDisplayValue('More benches');
+  });
+
+  it('announces to screen readers that the survey has closed', async () => {
+    fillAnswers();
+    await setClock(CLOSES_AT);
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await pressButton(phone, 'Submit');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'This survey has closed.',
+    );
   });
 
   it('drops only the answer to a question that the town has edited', async () => {

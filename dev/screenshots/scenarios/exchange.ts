@@ -9,6 +9,11 @@ export const scenarios: Scenarios = {
     await phone.launch({ member: town.member });
     await phone.navigate('Exchange');
     await phone.capture('all');
+    await phone.tapText('図書館に絵本をおくる');
+    await phone.tap('exchange.donation.submit');
+    await phone.capture('donation-confirm');
+    await phone.tap('common.cancel');
+    await phone.tap('common.back');
     await phone.page
       .getByRole('button', { name: phone.t('exchange.kinds.goods'), exact: true })
       .click();
@@ -52,9 +57,15 @@ export const scenarios: Scenarios = {
       await phone.tap('common.done');
     }
   },
-  async empty(phone, town) {
+  async states(phone, town) {
     phone.rewrite('listExchangeItems', (response) => ({ ...response, items: [] }));
     await phone.launch({ member: town.regular });
     await phone.navigate('Exchange');
+    await phone.capture('items');
+    await phone.navigate('ExchangeItem', { itemId: 'withdrawn' });
+    await phone.capture('not-found');
+    phone.fail('listOrders');
+    await phone.navigate('Orders');
+    await phone.capture('error');
   },
 };

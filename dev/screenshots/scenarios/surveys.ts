@@ -12,6 +12,9 @@ export const scenarios: Scenarios = {
     await phone.capture('empty');
     await phone.navigate('SurveyDetail', { surveyId: 'withdrawn' });
     await phone.capture('not-found');
+    phone.hang('getSurvey');
+    await phone.navigate('SurveyDetail', { surveyId: 'slow' });
+    await phone.capture('loading');
   },
   async answer(phone, town) {
     await phone.launch({ member: town.member });
@@ -21,6 +24,9 @@ export const scenarios: Scenarios = {
     await phone.tapText('週に2〜3回');
     await phone.tap('surveys.submit');
     await phone.capture('missing');
+    await phone.tap('common.back');
+    await phone.capture('discard');
+    await phone.tap('common.discard.cancel');
     await phone.tapText('休めるベンチ');
     await phone.tapText('朝市');
     await phone.page.locator('textarea').fill('雨の日にも歩きやすいと助かります。');

@@ -64,7 +64,7 @@ export default function SpotMap({ quests }: SpotMapProps): ReactElement {
       id: `${spot.id}/${isCheckedIn}/${isSelected}`,
       lat: spot.lat,
       lng: spot.lng,
-      accessibilityLabel: spot.name,
+      accessibilityLabel: isCheckedIn ? t('quests.town.doneAt', { name: spot.name }) : spot.name,
       icon: <SpotPin isCheckedIn={isCheckedIn} isSelected={isSelected} />,
       onPress: () => setSelectedId(spot.id),
     };
