@@ -19,7 +19,7 @@ const nodeFetch = globalThis.fetch;
 const connections = new Map<string, typeof fetch>();
 const faults = new Map<string, { fault: Fault; remainingCount: number }>();
 const calls: { name: string; request: unknown }[] = [];
-const requestsInFlight = new Set<Promise<unknown>>();
+const recentRequests: Promise<unknown>[] = [];
 
 // An emulator can close an idle socket while Jest blocks the event loop to transform a module, and
 // the next request on that socket would fail.
@@ -43,8 +43,8 @@ async function sendToEmulator(url: URL, init?: RequestInit) {
   const request = fetchOnNewSocket(url, init).then(
     async (response) => new Response(await response.text(), response),
   );
-  requestsInFlight.add(request);
-  return request.finally(() => requestsInFlight.delete(request));
+  recentRequests.push(request);
+  return request;
 }
 
 async function sendWithFaults(url: URL, init?: RequestInit) {
@@ -79,9 +79,12 @@ export function openConnection(device: Device) {
   return { host, close };
 }
 
-/** Waits for the app's requests that the emulators are handling, and says if there were any. */
+/**
+ * Waits for the requests that the app has sent to the emulators since the previous call, and says
+ * if there were any. A settled request counts too, because its response may not have rendered yet.
+ */
 export async function waitForRequests() {
-  const results = await Promise.allSettled(requestsInFlight);
+  const results = await Promise.allSettled(recentRequests.splice(0));
   return results.length > 0;
 }
 
