@@ -5,6 +5,7 @@ import ArtworkTile from '@/components/ArtworkTile';
 import Banner from '@/components/Banner';
 import ListRow from '@/components/ListRow';
 import ListSection from '@/components/ListSection';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatPoints } from '@/utils/formatNumber';
 import type { Account } from '@contract/account';
@@ -13,6 +14,7 @@ type DeletionSummaryProps = { account: Account };
 
 export default function DeletionSummary({ account }: DeletionSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { wallet, openOrderCount } = account;
   const losses = [
     { artwork: 'coin', title: t('history.currencies.points'), amount: formatPoints(wallet.points) },
@@ -39,10 +41,10 @@ export default function DeletionSummary({ account }: DeletionSummaryProps): Reac
         {losses.map(({ artwork, title, amount }) => (
           <ListRow
             key={artwork}
-            icon={<ArtworkTile name={artwork} size={44} />}
+            icon={isLargeText ? undefined : <ArtworkTile name={artwork} size={44} />}
             title={title}
             accessory={
-              <AppText variant="heading" isTabular maxFontSizeMultiplier={1.3}>
+              <AppText variant="heading" isTabular>
                 {amount}
               </AppText>
             }

@@ -6,6 +6,7 @@ import FormIntro from '@/components/FormIntro';
 import ListRow from '@/components/ListRow';
 import ListSection from '@/components/ListSection';
 import Screen from '@/components/Screen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -39,6 +40,7 @@ const SECTIONS = [
 
 export default function HelpScreen({ navigation }: RootScreenProps<'Help'>): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen title={t('menu.help.title')}>
@@ -52,7 +54,7 @@ export default function HelpScreen({ navigation }: RootScreenProps<'Help'>): Rea
           {section.topics.map(({ name, artwork }) => (
             <ListRow
               key={name}
-              icon={<ArtworkTile name={artwork} />}
+              icon={isLargeText ? undefined : <ArtworkTile name={artwork} />}
               title={t(`menu.help.${name}.title`)}
               subtitle={t(`menu.help.${name}.message`)}
             />
