@@ -1,6 +1,9 @@
 module.exports = {
   entry: [
     'functions/src/index.ts',
+    'functions/src/documentation/page/main.js',
+    'bench/bench.ts',
+    'tests/simulation/simulate.ts',
     'dev/{functions,phone,preview}/index.ts',
     'dev/{phone,preview}/metro.config.js',
     'dev/scripts/disableKeepAlive.ts',

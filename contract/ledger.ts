@@ -10,7 +10,7 @@ export type Wallet = z.infer<typeof walletSchema>;
 export const currencySchema = walletSchema.keyof();
 export type Currency = z.infer<typeof currencySchema>;
 
-export const POINT_ROW_TYPES = [
+const POINT_ROW_TYPES = [
   'purchase_earn',
   'event_earn',
   'survey',
@@ -21,7 +21,7 @@ export const POINT_ROW_TYPES = [
   'goods',
   'refund',
 ] as const;
-export const KEY_ROW_TYPES = ['video', 'health', 'town', 'lottery_spend'] as const;
+const KEY_ROW_TYPES = ['video', 'health', 'town', 'lottery_spend'] as const;
 
 /** An `adjustment` can be in either currency. */
 export const rowTypeSchema = z.enum([...POINT_ROW_TYPES, ...KEY_ROW_TYPES, 'adjustment']);

@@ -11,7 +11,7 @@ import { refusalDetailsSchema, type RefusalDetails } from '@contract/refusals';
 
 import type { FirebaseClient } from './firebaseClients';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** The server answered with a 4xx and changed nothing. After any other error the outcome is unknown. */
 export class RefusedError extends Error {

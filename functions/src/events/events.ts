@@ -10,6 +10,5 @@ export const eventRecordSchema = contentRecordSchema.extend({
   startsAt: z.string().nullable(),
   venue: z.string(),
 });
-export type EventRecord = z.infer<typeof eventRecordSchema>;
 
 export const events = defineCollection('events', eventRecordSchema);

@@ -13,7 +13,7 @@ const COMMAND_ARGUMENTS = ['--project', PROJECT_ID, '--email', LOGIN.email];
 
 /** The command inherits the emulators' addresses, but must take the project from its argument. */
 function runCommand(commandArguments) {
-  const { GCLOUD_PROJECT, FIREBASE_CONFIG, ...env } = process.env;
+  const env = { ...process.env, GCLOUD_PROJECT: undefined, FIREBASE_CONFIG: undefined };
   const npmArguments = ['run', '--silent', 'create-first-operator', '--', ...commandArguments];
   return promisify(execFile)('npm', npmArguments, { env });
 }
