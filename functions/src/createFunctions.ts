@@ -9,7 +9,12 @@ import { memberHandlers, type MemberCallableName } from './memberHandlers';
 import { createPushFunctions } from './push/pushFunctions';
 import { getTown } from './town/getTown';
 
-const DEFAULT_OPTIONS: GlobalOptions = { region: FUNCTIONS_REGION, maxInstances: 10 };
+const DEFAULT_OPTIONS: GlobalOptions = {
+  region: FUNCTIONS_REGION,
+  maxInstances: 10,
+  // An instance serves up to 80 requests at once, and each can hold a copy of the shop list.
+  memory: '512MiB',
+};
 
 const ADMIN_OPTIONS: GlobalOptions = {
   ...DEFAULT_OPTIONS,

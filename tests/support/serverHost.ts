@@ -24,6 +24,8 @@ export async function startFunctionsHost(moreFunctions = {}) {
     app.use(`/${name}`, (request, response) => handler(request, response));
   }
   const server = app.listen(0, '127.0.0.1');
+  // An idle socket that closed while a test blocks the event loop would fail the next request.
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
   addresses.functions = `http://127.0.0.1:${server.address().port}`;
   return () => server.close().closeAllConnections();
