@@ -20,9 +20,11 @@ export const noticeSummarySchema = z.object({
 });
 export type NoticeSummary = z.infer<typeof noticeSummarySchema>;
 
+export const eventKindSchema = z.enum(['event', 'volunteer']);
+
 const noticeEventSchema = z.object({
   name: z.string(),
-  kind: z.enum(['event', 'volunteer']),
+  kind: eventKindSchema,
   startsAt: instantSchema.nullable(),
   venue: z.string(),
   rewardPoints: z.int(),

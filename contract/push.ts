@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CallableDefinitions, RefusalDefinitions } from './definitions';
+import type { CallableDefinitions } from './definitions';
 import { emptySchema } from './primitives';
 
 export const pushRegistrationSchema = z.object({
@@ -30,5 +30,3 @@ export const pushCallables = {
     response: settingsResponseSchema,
   },
 } satisfies CallableDefinitions;
-
-export const pushRefusals = {} satisfies RefusalDefinitions;

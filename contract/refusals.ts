@@ -7,7 +7,6 @@ import { lotteryRefusals } from './lottery';
 import { noticeRefusals } from './notices';
 import { paymentRefusals } from './payments';
 import type { Locale } from './primitives';
-import { pushRefusals } from './push';
 import { questRefusals } from './quests';
 import { sessionRefusals } from './sessions';
 import { smsRefusals } from './sms';
@@ -25,7 +24,6 @@ export const refusals = {
   ...lotteryRefusals,
   ...noticeRefusals,
   ...paymentRefusals,
-  ...pushRefusals,
   ...questRefusals,
   ...sessionRefusals,
   ...smsRefusals,

@@ -118,9 +118,4 @@ export const surveyRefusals = {
     ja: '質問%{questionNumber}の回答を確かめてください。',
     en: 'Please check your answer to question %{questionNumber}.',
   },
-  survey_questions_locked: {
-    code: 'aborted',
-    ja: '回答があるため、質問は変更できません。新しいアンケートを作成してください。',
-    en: 'The questions cannot change once there are answers. Create a new survey instead.',
-  },
 } satisfies RefusalDefinitions;

@@ -2,8 +2,10 @@ import type { RefusalDefinitions } from '@contract/definitions';
 
 import { memberRefusals } from '../account/memberRefusals';
 import { creditRefusals } from '../credits/creditRefusals';
+import { exchangeAdminRefusals } from '../exchange/exchangeAdminRefusals';
 import { importRefusals } from '../import/importRefusals';
 import { operatorRefusals } from '../operators/operatorRefusals';
+import { surveyAdminRefusals } from '../surveys/surveyAdminRefusals';
 
 /** The reasons that only operators see. */
 export const adminRefusals = {
@@ -47,4 +49,6 @@ export const adminRefusals = {
   ...importRefusals,
   ...memberRefusals,
   ...operatorRefusals,
+  ...exchangeAdminRefusals,
+  ...surveyAdminRefusals,
 } satisfies RefusalDefinitions;

@@ -1,7 +1,8 @@
 import { memberRoutes } from '../account/memberRoutes';
 import { creditRoutes } from '../credits/creditRoutes';
 import { eventRoutes } from '../events/eventRoutes';
-import { exchangeRoutes } from '../exchange/exchangeRoutes';
+import { itemRoutes } from '../exchange/itemRoutes';
+import { orderRoutes } from '../exchange/orderRoutes';
 import { importRoutes } from '../import/importRoutes';
 import { prizeRoutes } from '../lottery/prizeRoutes';
 import { noticeRoutes } from '../notices/noticeRoutes';
@@ -24,7 +25,8 @@ export const adminRoutes: AdminRoute[] = [
   ...surveyRoutes,
   ...questRoutes,
   ...prizeRoutes,
-  ...exchangeRoutes,
+  ...itemRoutes,
+  ...orderRoutes,
   ...creditRoutes,
   ...reportRoutes,
   ...memberRoutes,

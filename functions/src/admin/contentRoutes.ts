@@ -7,7 +7,7 @@ import type { Role } from '../operators/operators';
 import { defineAdminRoute, type AdminContext, type AdminRoute } from './adminRoute';
 import { idParamsSchema } from './fieldSchemas';
 import { createPageSchema, pageQuerySchema, readPage } from './paging';
-import { createRecordFields, requireRecord, saveRecord } from './records';
+import { createRecordFields, readRecord, saveRecord } from './records';
 
 type Fields = Record<string, unknown>;
 
@@ -43,9 +43,7 @@ function writeRecord<Data extends ContentRecord>(
 ): Promise<Data> {
   const { collection, recordSchema } = content;
   return firestore.runTransaction(async (transaction) => {
-    const previous = id
-      ? requireRecord((await transaction.get(collection.doc(id))).data(), 'id', id)
-      : undefined;
+    const previous = id ? await readRecord(transaction, collection, id) : undefined;
     const record = recordSchema.parse({
       ...(previous ?? { ...createRecordFields(context.now), ...content.generateFields?.(context) }),
       ...changes,
@@ -91,8 +89,7 @@ export function createContentRoutes<Data extends ContentRecord>(
       method: 'get',
       path: `${path}/:id`,
       summary: `Get one ${noun}`,
-      handle: async ({ params: { id } }) =>
-        requireRecord((await collection.doc(id).get()).data(), 'id', id),
+      handle: ({ params: { id } }) => readRecord(firestore, collection, id),
     }),
     defineAdminRoute({
       ...recordRoute,

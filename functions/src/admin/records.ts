@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import type { DocumentData } from 'firebase-admin/firestore';
+
 import { Refusal } from '../core/refusal';
 import { markCatalogChanged } from '../database/catalogCache';
 import type { ContentRecord } from '../database/contentRecord';
 import type { Collection, Writer } from '../database/firestore';
+import { readDocuments, type Reader } from '../database/readDocuments';
 import type { AdminContext } from './adminRoute';
 import { writeAuditEntry } from './auditLog';
 
@@ -11,6 +14,17 @@ import { writeAuditEntry } from './auditLog';
 export function requireRecord<Data>(record: Data | undefined, field: string, id: string): Data {
   if (record !== undefined) return record;
   throw new Refusal('record_not_found', `No record has ${field}=${id}`, { field, id });
+}
+
+/** Reads the document that a request names in `field`, or refuses with a 404. */
+export async function readRecord<Data extends DocumentData>(
+  reader: Reader,
+  collection: Collection<Data>,
+  id: string,
+  field = 'id',
+): Promise<Data> {
+  const { record } = await readDocuments(reader, { record: collection.doc(id) });
+  return requireRecord<Data>(record, field, id);
 }
 
 export function requireActiveRecord<Data extends ContentRecord>(

@@ -1,3 +1,4 @@
+import { eventKindSchema } from '@contract/notices';
 import { z } from 'zod';
 
 import type { AdminRoute } from '../admin/adminRoute';
@@ -7,7 +8,7 @@ import { eventRecordSchema, events } from './events';
 
 const eventFieldsSchema = z.strictObject({
   name: nameSchema,
-  kind: eventRecordSchema.shape.kind,
+  kind: eventKindSchema,
   rewardPoints: pointsSchema,
   startsAt: dateTimeSchema.nullable(),
   venue: z.string().trim().max(200),

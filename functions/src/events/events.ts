@@ -1,3 +1,5 @@
+import { eventKindSchema } from '@contract/notices';
+import { instantSchema } from '@contract/primitives';
 import { z } from 'zod';
 
 import { contentRecordSchema } from '../database/contentRecord';
@@ -5,9 +7,9 @@ import { defineCollection } from '../database/firestore';
 
 export const eventRecordSchema = contentRecordSchema.extend({
   name: z.string(),
-  kind: z.enum(['event', 'volunteer']),
+  kind: eventKindSchema,
   rewardPoints: z.int(),
-  startsAt: z.string().nullable(),
+  startsAt: instantSchema.nullable(),
   venue: z.string(),
 });
 

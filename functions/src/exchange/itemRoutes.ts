@@ -10,7 +10,7 @@ import {
   nameSchema,
   pointsSchema,
 } from '../admin/fieldSchemas';
-import { requireRecord, saveRecord } from '../admin/records';
+import { readRecord, saveRecord } from '../admin/records';
 import { Refusal } from '../core/refusal';
 import { firestore } from '../database/firestore';
 import {
@@ -82,7 +82,7 @@ export const itemRoutes: AdminRoute[] = [
     response: exchangeItemRecordSchema,
     handle: ({ params: { id }, body, ...context }) =>
       firestore.runTransaction(async (transaction) => {
-        const item = requireRecord((await transaction.get(exchangeItems.doc(id))).data(), 'id', id);
+        const item = await readRecord(transaction, exchangeItems, id);
         if (item.stock !== body.expectedStock) {
           const message = `expectedStock=${body.expectedStock} differs from stock=${item.stock}`;
           const values = { field: 'expectedStock', stock: String(item.stock) };

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';
 import { createPageSchema, pageQuerySchema, readPage } from '../admin/paging';
-import { requireRecord } from '../admin/records';
+import { readRecord } from '../admin/records';
 import { Refusal } from '../core/refusal';
 import { firestore } from '../database/firestore';
 import { orderRecordSchema, orders } from './orders';
@@ -36,8 +36,7 @@ export const orderRoutes: AdminRoute[] = [
     roles: ['town'],
     params: pickupCodeParamsSchema,
     response: operatorOrderSchema,
-    handle: async ({ params: { pickupCode } }) =>
-      requireRecord((await orders.doc(pickupCode).get()).data(), 'pickupCode', pickupCode),
+    handle: ({ params: { pickupCode } }) => readRecord(firestore, orders, pickupCode, 'pickupCode'),
   }),
   defineAdminRoute({
     method: 'post',
@@ -50,13 +49,12 @@ export const orderRoutes: AdminRoute[] = [
     response: operatorOrderSchema,
     handle: ({ params: { pickupCode }, ...context }) =>
       firestore.runTransaction(async (transaction) => {
-        const snapshot = await transaction.get(orders.doc(pickupCode));
-        const order = requireRecord(snapshot.data(), 'pickupCode', pickupCode);
+        const order = await readRecord(transaction, orders, pickupCode, 'pickupCode');
         if (order.status !== 'awaiting_pickup') {
           throw new Refusal('order_not_awaiting_pickup', `The order has status=${order.status}`);
         }
         const changes = { status: 'handed_over', handedOverAt: context.now.toISOString() } as const;
-        transaction.update(snapshot.ref, changes);
+        transaction.update(orders.doc(order.id), changes);
         writeAuditEntry(transaction, context, { targetId: order.id, details: changes });
         return { ...order, ...changes };
       }),

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { dateTimeSchema, idParamsSchema, mediaUrlSchema, nameSchema } from '../admin/fieldSchemas';
 import { createPageSchema, pageQuerySchema, readPage } from '../admin/paging';
-import { requireActiveRecord, requireRecord } from '../admin/records';
+import { readRecord, requireActiveRecord } from '../admin/records';
+import { firestore } from '../database/firestore';
 import { events } from '../events/events';
 import { assertShopAccess, type Role } from '../operators/operators';
 import { noticeRecordSchema, notices } from './notices';
@@ -61,7 +62,7 @@ export const noticeRoutes: AdminRoute[] = [
     summary: 'Get one notice',
     params: idParamsSchema,
     async handle({ params: { id }, operator }) {
-      const notice = requireRecord((await notices.doc(id).get()).data(), 'id', id);
+      const notice = await readRecord(firestore, notices, id);
       assertShopAccess(operator, notice.shopId);
       return notice;
     },

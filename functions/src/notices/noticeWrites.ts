@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { AdminContext } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';
 import { assertMediaUrl } from '../admin/fieldSchemas';
-import { createRecordFields, requireActiveRecord, requireRecord } from '../admin/records';
+import { createRecordFields, readRecord, requireActiveRecord } from '../admin/records';
 import { firestore } from '../database/firestore';
 import { assertShopAccess } from '../operators/operators';
 import { shops } from '../shops/shops';
@@ -57,7 +57,7 @@ export function updateNotice(
   changes: NoticeChanges,
 ): Promise<NoticeRecord> {
   return firestore.runTransaction(async (transaction) => {
-    const notice = requireRecord((await transaction.get(notices.doc(id))).data(), 'id', id);
+    const notice = await readRecord(transaction, notices, id);
     assertShopAccess(context.operator, notice.shopId);
     return saveAuditedNotice(transaction, context, { ...notice, ...changes }, changes);
   });

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { defineAdminRoute, RawResponse, type AdminRoute } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';
 import { idParamsSchema, reasonSchema } from '../admin/fieldSchemas';
-import { requireActiveRecord, requireRecord } from '../admin/records';
+import { readRecord, requireActiveRecord } from '../admin/records';
 import { markCatalogChanged } from '../database/catalogCache';
 import { firestore } from '../database/firestore';
 import { readQuery } from '../database/readDocuments';
@@ -66,7 +66,7 @@ export const posterRoutes: AdminRoute[] = [
     response: shopRecordSchema,
     handle: ({ params: { id }, body, ...context }) =>
       firestore.runTransaction(async (transaction) => {
-        const previous = requireRecord((await transaction.get(shops.doc(id))).data(), 'id', id);
+        const previous = await readRecord(transaction, shops, id);
         const shop = {
           ...previous,
           qrToken: generateQrToken(),

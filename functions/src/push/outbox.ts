@@ -3,6 +3,7 @@ import { pushCategorySchema } from '@contract/push';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { expirySchema } from '../database/expiry';
 import { defineCollection, type Writer } from '../database/firestore';
 
 const MESSAGE_LIFETIME_MS = 24 * 60 * 60_000;
@@ -27,7 +28,7 @@ const outboxMessageSchema = pushContentSchema.extend({
   lockedUntil: instantSchema.nullable(),
   createdAt: instantSchema,
   /** Sending is abandoned at this time, and the TTL policy deletes the message. */
-  expiresAt: z.custom<Timestamp>((value) => value instanceof Timestamp),
+  expiresAt: expirySchema,
 });
 export type OutboxMessage = z.infer<typeof outboxMessageSchema>;
 

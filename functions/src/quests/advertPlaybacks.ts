@@ -1,7 +1,8 @@
+import { instantSchema } from '@contract/primitives';
 import { advertQuestSchema } from '@contract/quests';
-import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { expirySchema } from '../database/expiry';
 import { defineCollection } from '../database/firestore';
 
 const advertPlaybackSchema = z.object({
@@ -10,8 +11,8 @@ const advertPlaybackSchema = z.object({
   advertId: z.string(),
   sponsorName: z.string(),
   /** The start plus the advert's duration. */
-  claimableAt: z.iso.datetime(),
-  expiresAt: z.custom<Timestamp>((value) => value instanceof Timestamp),
+  claimableAt: instantSchema,
+  expiresAt: expirySchema,
 });
 
 /**

@@ -6,6 +6,7 @@ import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import type { CallContext } from '../core/callContext';
+import { expirySchema } from '../database/expiry';
 import { defineCollection } from '../database/firestore';
 import { computeKeyedHash } from './keyedHash';
 
@@ -15,7 +16,7 @@ const smsChallengeSchema = z.object({
   codeHash: z.string(),
   wrongTryCount: z.int(),
   sentAt: instantSchema,
-  expiresAt: z.custom<Timestamp>((value) => value instanceof Timestamp),
+  expiresAt: expirySchema,
 });
 export type SmsChallenge = z.infer<typeof smsChallengeSchema>;
 

@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import type { CallContext } from '../core/callContext';
 import { Refusal } from '../core/refusal';
+import { expirySchema } from '../database/expiry';
 import { defineCollection, firestore } from '../database/firestore';
 import { readDocuments } from '../database/readDocuments';
 import { computeKeyedHash } from './keyedHash';
@@ -24,7 +25,7 @@ const LIMITS = [
 const smsQuotaSchema = z.object({
   /** The messages of the last day, oldest first. */
   messages: z.array(z.object({ id: z.string(), sentAtMs: z.int() })),
-  expiresAt: z.custom<Timestamp>((value) => value instanceof Timestamp),
+  expiresAt: expirySchema,
 });
 type SmsQuota = z.infer<typeof smsQuotaSchema>;
 

@@ -1,4 +1,0 @@
-import { deleteAccount } from './deleteAccount';
-import { getAccount } from './getAccount';
-
-export const accountHandlers = { getAccount, deleteAccount };

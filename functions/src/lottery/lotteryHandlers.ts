@@ -1,4 +1,0 @@
-import { getTreasureBox } from './getTreasureBox';
-import { openTreasureBox } from './openTreasureBox';
-
-export const lotteryHandlers = { getTreasureBox, openTreasureBox };

@@ -1,0 +1,38 @@
+import { callAdmin } from '@dev/client/admin';
+import { registerOperator } from '@dev/client/control';
+import { auth } from '@functions/database/firestore';
+import { AuthClientErrorCode, FirebaseAuthError } from 'firebase-admin/auth';
+
+import { createLogin } from '../../support/builders/operators';
+
+const createOperator = () => registerOperator(createLogin(), 'town');
+
+const getMe = (operator) => callAdmin(operator, 'GET', '/v1/me');
+
+afterEach(() => jest.restoreAllMocks());
+
+it('answers 401 to a malformed token', async () => {
+  await expect(getMe({ idToken: 'not-a-token' })).rejects.toMatchObject({ status: 401 });
+});
+
+it('answers 401 to a disabled Auth user', async () => {
+  const operator = await createOperator();
+  await auth.updateUser(operator.uid, { disabled: true });
+
+  await expect(getMe(operator)).rejects.toMatchObject({ status: 401 });
+});
+
+it('answers 401 to a deleted Auth user', async () => {
+  const operator = await createOperator();
+  await auth.deleteUser(operator.uid);
+
+  await expect(getMe(operator)).rejects.toMatchObject({ status: 401 });
+});
+
+it('answers 500 when the server itself may not read Auth users', async () => {
+  const operator = await createOperator();
+  const error = new FirebaseAuthError(AuthClientErrorCode.INSUFFICIENT_PERMISSION);
+  jest.spyOn(auth, 'getUser').mockRejectedValueOnce(error);
+
+  await expect(getMe(operator)).rejects.toMatchObject({ status: 500 });
+});
