@@ -8,7 +8,7 @@ import type { DocumentRefs } from '../database/readDocuments';
 import { runLedgerOperation, type LedgerScope } from '../ledger/ledger';
 import type { LedgerRow } from '../ledger/rows';
 import { ISSUE_ROW_TYPES } from '../reports/rowQueries';
-import { announceRow } from './announceRow';
+import { auditAndNotifyRow } from './auditAndNotifyRow';
 import {
   operatorRowSchema,
   readAccessibleRow,
@@ -84,7 +84,7 @@ export async function reverseCredit(
         throw new Refusal('credit_already_spent', `The wallet holds less than points=${points}`);
       }
       const row = await deductPoints(scope, credit, points, input.reason);
-      announceRow(scope.transaction, context, row);
+      auditAndNotifyRow(scope.transaction, context, row);
       return toOperatorRow(row);
     },
   });
@@ -123,7 +123,7 @@ export async function adjustCredit(
         return { deductedPoints, alreadySpentPoints, row: null };
       }
       const row = await deductPoints(scope, credit, deductedPoints, reason);
-      announceRow(transaction, context, row, { alreadySpentPoints });
+      auditAndNotifyRow(transaction, context, row, { alreadySpentPoints });
       return { deductedPoints, alreadySpentPoints, row: toOperatorRow(row) };
     },
   });

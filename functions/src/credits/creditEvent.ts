@@ -7,7 +7,7 @@ import { defineCollection } from '../database/firestore';
 import { events } from '../events/events';
 import { runLedgerOperation } from '../ledger/ledger';
 import { getMemberId } from '../sessions/memberNumbers';
-import { announceRow } from './announceRow';
+import { auditAndNotifyRow } from './auditAndNotifyRow';
 import { operatorRowSchema, toOperatorRow, type OperatorRow } from './operatorRow';
 
 /**
@@ -56,7 +56,7 @@ export async function creditEvent(
         refId: eventId,
       });
       transaction.create(creditRef, { memberId, transactionNumber: row.transactionNumber });
-      announceRow(transaction, context, row);
+      auditAndNotifyRow(transaction, context, row);
       return toOperatorRow(row);
     },
   });

@@ -8,7 +8,7 @@ import { assertShopAccess } from '../operators/operators';
 import { getMemberId } from '../sessions/memberNumbers';
 import { shops } from '../shops/shops';
 import { DEFAULT_SETTINGS, settingsRef, type Settings } from '../town/settings';
-import { announceRow } from './announceRow';
+import { auditAndNotifyRow } from './auditAndNotifyRow';
 import { operatorRowSchema, toOperatorRow, type OperatorRow } from './operatorRow';
 import { createShopCreditDay, getShopCreditDayRef } from './shopCreditDays';
 
@@ -60,7 +60,7 @@ export async function creditPurchase(
 
       const row = appendRow({ currency: 'points', type: 'purchase_earn', amount, label, shopId });
       transaction.set(creditDayRef, createShopCreditDay(today, issuedPoints + amount));
-      announceRow(transaction, context, row, { purchaseYen });
+      auditAndNotifyRow(transaction, context, row, { purchaseYen });
       return toOperatorRow(row);
     },
   });

@@ -1,7 +1,7 @@
 import type { AdminContext } from '../admin/adminRoute';
 import { Refusal } from '../core/refusal';
 import { runLedgerOperation } from '../ledger/ledger';
-import { announceRow } from './announceRow';
+import { auditAndNotifyRow } from './auditAndNotifyRow';
 import {
   operatorRowSchema,
   readAccessibleRow,
@@ -42,7 +42,7 @@ export async function refundPayment(
         refId: transactionNumber,
         reason,
       });
-      announceRow(transaction, context, row);
+      auditAndNotifyRow(transaction, context, row);
       return toOperatorRow(row);
     },
   });

@@ -2,6 +2,7 @@ import { getStartOfLocalDate, toJapanTime } from '@contract/japanTime';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { expirySchema } from '../database/expiry';
 import { defineCollection } from '../database/firestore';
 
 const RETENTION_DAYS = 7;
@@ -9,7 +10,7 @@ const RETENTION_DAYS = 7;
 const shopCreditDaySchema = z.object({
   /** The day's purchase points, less those that were reversed or corrected. */
   issuedPoints: z.int(),
-  expiresAt: z.instanceof(Timestamp),
+  expiresAt: expirySchema,
 });
 type ShopCreditDay = z.infer<typeof shopCreditDaySchema>;
 

@@ -6,7 +6,8 @@ import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';
 import { idParamsSchema } from '../admin/fieldSchemas';
 import { createPageSchema, pageQuerySchema, readPage } from '../admin/paging';
-import { requireRecord } from '../admin/records';
+import { readRecord } from '../admin/records';
+import { firestore } from '../database/firestore';
 import { shopRecordSchema } from '../shops/shops';
 import { createOperator } from './createOperator';
 import { operators, operatorSchema, roleSchema, type Role } from './operators';
@@ -78,8 +79,7 @@ export const operatorRoutes: AdminRoute[] = [
     method: 'get',
     path: '/v1/operators/:id',
     summary: 'Get one operator',
-    handle: async ({ params: { id } }) =>
-      requireRecord((await operators.doc(id).get()).data(), 'id', id),
+    handle: ({ params: { id } }) => readRecord(firestore, operators, id),
   }),
   defineAdminRoute({
     ...recordRoute,

@@ -1,12 +1,11 @@
-import { requireRecord } from '../admin/records';
+import { readRecord } from '../admin/records';
 import { Refusal } from '../core/refusal';
+import { firestore } from '../database/firestore';
 import { shops, type ShopRecord } from '../shops/shops';
 import type { Operator } from './operators';
 
 export function readOperatorShops(shopIds: string[]): Promise<ShopRecord[]> {
-  return Promise.all(
-    shopIds.map(async (id) => requireRecord((await shops.doc(id).get()).data(), 'shopIds', id)),
-  );
+  return Promise.all(shopIds.map((id) => readRecord(firestore, shops, id, 'shopIds')));
 }
 
 /** A shop operator has at least one shop, a town operator has none, and every shop exists. */

@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { AdminContext } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';
-import { requireRecord } from '../admin/records';
+import { readRecord, requireRecord } from '../admin/records';
 import { Refusal } from '../core/refusal';
 import { auth, firestore } from '../database/firestore';
 import { findAuthUser } from '../sessions/passwordSignIn';
@@ -27,7 +27,7 @@ export function updateOperator(
   changes: OperatorChanges,
 ): Promise<Operator> {
   return firestore.runTransaction(async (transaction) => {
-    const previous = requireRecord((await transaction.get(operators.doc(id))).data(), 'id', id);
+    const previous = await readRecord(transaction, operators, id);
     const operator = { ...previous, ...changes, updatedAt: context.now.toISOString() };
     await assertOperatorShops(operator);
     if (isActiveTownOperator(previous) && !isActiveTownOperator(operator)) {
@@ -45,7 +45,7 @@ export async function setOperatorPassword(
   id: string,
   password: string,
 ): Promise<Operator> {
-  const operator = requireRecord((await operators.doc(id).get()).data(), 'id', id);
+  const operator = await readRecord(firestore, operators, id);
   // The account can have been deleted in the Firebase console.
   requireRecord(await findAuthUser(id), 'id', id);
   const batch = firestore.batch();

@@ -9,7 +9,7 @@ import { readRecord, requireActiveRecord } from '../admin/records';
 import { markCatalogChanged } from '../database/catalogCache';
 import { firestore } from '../database/firestore';
 import { readQuery } from '../database/readDocuments';
-import { assertShopAccess } from '../operators/operators';
+import { readAccessibleShop } from '../operators/readAccessibleShop';
 import { generateQrToken, shopRecordSchema, shops, type ShopRecord } from '../shops/shops';
 import { readSettings } from '../town/settings';
 import { renderPosters } from './renderPosters';
@@ -34,9 +34,11 @@ export const posterRoutes: AdminRoute[] = [
     params: idParamsSchema,
     response: z.never(),
     async handle({ operator, params: { id } }) {
-      assertShopAccess(operator, id);
-      const [snapshot, settings] = await Promise.all([shops.doc(id).get(), readSettings()]);
-      return createPosterResponse([requireActiveRecord(snapshot.data(), 'id', id)], settings.name);
+      const [shop, settings] = await Promise.all([
+        readAccessibleShop(operator, id),
+        readSettings(),
+      ]);
+      return createPosterResponse([requireActiveRecord(shop, 'id', id)], settings.name);
     },
   }),
   defineAdminRoute({

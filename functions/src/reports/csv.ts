@@ -31,7 +31,7 @@ function formatLine(cells: Cell[]): string {
   return `${Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
-/** Streams one line per item, so `items` can be a scan of any length. */
+/** Streams one line per item. Cloud Functions limits a streamed response to 10 MB. */
 export function createCsvResponse<Item>(
   fileName: string,
   locale: Locale,

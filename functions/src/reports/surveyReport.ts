@@ -6,7 +6,8 @@ import { z } from 'zod';
 
 import { defineAdminRoute, type AdminRoute, type RawResponse } from '../admin/adminRoute';
 import { idParamsSchema } from '../admin/fieldSchemas';
-import { requireRecord } from '../admin/records';
+import { readRecord } from '../admin/records';
+import { firestore } from '../database/firestore';
 import { surveyAnswers } from '../surveys/surveyAnswers';
 import { surveys, type SurveyRecord } from '../surveys/surveys';
 import { createCsvResponse, formatSchema } from './csv';
@@ -90,7 +91,7 @@ export const surveyReportRoute: AdminRoute = defineAdminRoute({
   query: z.object({ format: formatSchema }),
   response: surveyResultsSchema,
   async handle({ params: { id }, query, locale }) {
-    const survey = requireRecord((await surveys.doc(id).get()).data(), 'id', id);
+    const survey = await readRecord(firestore, surveys, id);
     return query.format === 'csv' ? createSubmissionsCsv(survey, locale) : countAnswers(survey);
   },
 });

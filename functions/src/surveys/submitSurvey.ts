@@ -13,7 +13,7 @@ import {
   type SurveyRecord,
 } from './surveys';
 
-function assertAnswersFit(survey: SurveyRecord, input: CallableInput<'submitSurvey'>): void {
+function assertAnswersValid(survey: SurveyRecord, input: CallableInput<'submitSurvey'>): void {
   const { questions } = survey;
   const { answers, revision } = input;
   if (revision !== getSurveyRevision(survey)) {
@@ -49,7 +49,7 @@ export const submitSurvey: Handler<'submitSurvey'> = (input, { caller, now }) =>
       if (isSurveyClosed(survey, now)) {
         throw new Refusal('survey_closed', `surveyId=${surveyId} has closesAt=${survey.closesAt}`);
       }
-      assertAnswersFit(survey, input);
+      assertAnswersValid(survey, input);
 
       const { rewardPoints, title: label } = survey;
       transaction.create(answersRef, {

@@ -20,7 +20,7 @@ function getPushTitle(row: LedgerRow): Record<Locale, string> {
 }
 
 /** Audits a row that an operator caused and notifies its member, in the row's own commit. */
-export function announceRow(
+export function auditAndNotifyRow(
   writer: Writer,
   context: AdminContext,
   row: LedgerRow,
