@@ -25,7 +25,8 @@ export type SpendingOutcome<Name extends SpendingName> =
   /** `pendingRequest` may have committed. No other spending starts until it is resolved. */
   | { status: 'unknown'; pendingRequest: PendingRequest };
 
-export type Member = {
+/** The signed-in member's id, and the function that calls the server in their session. */
+export type SpendingClient = {
   uid: string;
   callApi: <Name extends SpendingName | 'resolvePendingRequest'>(
     name: Name,
@@ -44,7 +45,7 @@ async function settleRequest<Name extends SpendingName>(
 
 /** Asks the server what became of `pendingRequest`. No error clears it, not even a 4xx. */
 async function resolveSpending<Name extends SpendingName>(
-  { uid, callApi }: Member,
+  { uid, callApi }: SpendingClient,
   pendingRequest: PendingRequest & { name: Name },
 ): Promise<SpendingOutcome<Name>> {
   const { idempotencyKey } = pendingRequest;
@@ -61,19 +62,19 @@ async function resolveSpending<Name extends SpendingName>(
 
 /** Resolves the member's saved request. Null if there is none. Never rejects. */
 export async function resolveSavedSpending(
-  member: Member,
+  client: SpendingClient,
 ): Promise<SpendingOutcome<SpendingName> | null> {
-  const savedRequest = await loadPendingRequest(member.uid).catch(console.error);
-  return savedRequest ? resolveSpending(member, savedRequest) : null;
+  const savedRequest = await loadPendingRequest(client.uid).catch(console.error);
+  return savedRequest ? resolveSpending(client, savedRequest) : null;
 }
 
 /** Sends a spending request at most once, and only after its idempotency key is saved. Never rejects. */
 export async function sendSpending<Name extends SpendingName>(
-  member: Member,
+  client: SpendingClient,
   name: Name,
   input: SpendingInput<Name>,
 ): Promise<SpendingOutcome<Name>> {
-  const { uid, callApi } = member;
+  const { uid, callApi } = client;
   const idempotencyKey = createIdempotencyKey();
   const pendingRequest = { name, idempotencyKey, input };
 
@@ -91,7 +92,7 @@ export async function sendSpending<Name extends SpendingName>(
     const response = await callApi(name, { ...input, idempotencyKey } as CallableRequest<Name>);
     return await settleRequest(uid, { status: 'completed', response });
   } catch (error) {
-    if (!(error instanceof RefusedError)) return resolveSpending(member, pendingRequest);
+    if (!(error instanceof RefusedError)) return resolveSpending(client, pendingRequest);
     return settleRequest(uid, { status: 'refused', refusal: error.details });
   }
 }

@@ -35,6 +35,8 @@ export type Phone = CallableFaults & {
   fill(key: string, text: string): Promise<void>;
   waitFor(key: string, values?: TranslateOptions): Promise<void>;
   scrollToEnd(): Promise<void>;
+  /** Takes a keyboard's height away from the app, as its keyboard avoidance does on a phone. */
+  showKeyboard(): Promise<void>;
   setDevice(changes: Partial<DeviceState>): Promise<void>;
   scanCode(content: string): Promise<void>;
   emitPush(message: PushMessage): Promise<void>;
@@ -111,6 +113,7 @@ export async function createPhone(page: Page, options: PhoneOptions): Promise<Ph
         }
       });
     },
+    showKeyboard: () => page.evaluate(() => document.body.classList.add('keyboard-open')),
     setDevice: (changes) =>
       page.evaluate((state) => window.previewPhone.device.store.setState(state), changes),
     async scanCode(content) {

@@ -27,4 +27,5 @@ export const VARIANTS: Variant[] = (['ja', 'en'] as const).flatMap((locale) => [
   createVariant(locale, 'light', 320),
   createVariant(locale, 'dark', 320),
   createVariant(locale, 'light', 390, 2),
+  createVariant(locale, 'light', 320, 2),
 ]);

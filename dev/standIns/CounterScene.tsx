@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import QRCode from 'react-native-qrcode-svg';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
+
+import QrCode from '@/components/QrCode';
 
 type Props = { isLit: boolean };
 
@@ -14,10 +15,10 @@ export default function CounterScene({ isLit }: Props): ReactElement {
       <Rect y={470} width={390} height={374} fill="#8A6240" />
       <Rect y={470} width={390} height={10} fill="#A2774F" />
       <G transform="rotate(-3 195 380)">
-        <Rect x={110} y={270} width={170} height={220} rx={10} fill="#F7F5F0" />
+        <Rect x={110} y={270} width={170} height={220} rx={10} fill="#FFFFFF" />
         <Rect x={126} y={284} width={138} height={24} rx={6} fill="#007C91" />
-        <G transform="translate(130 326)">
-          <QRCode value="machikagi" size={130} color="#222222" backgroundColor="#F7F5F0" />
+        <G transform="translate(115 316)">
+          <QrCode value="machikagi" size={160} />
         </G>
       </G>
       <Rect width={390} height={844} fill="#000000" opacity={isLit ? 0 : 0.25} />

@@ -43,6 +43,7 @@ export default function ForgotPasswordScreen({
     return (
       <Screen title={t('auth.reset.title')}>
         <EmptyState
+          isAnnounced
           artwork="mail"
           title={t('auth.reset.sentTitle')}
           message={t('auth.reset.sentMessage', { email: resetRequest.variables })}

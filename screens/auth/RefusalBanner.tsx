@@ -15,6 +15,7 @@ export default function RefusalBanner({ refusal }: RefusalBannerProps): ReactEle
   if (refusal.reason === 'session_replaced') {
     return (
       <Banner
+        isAnnounced
         tone="warning"
         icon="phone-portrait-outline"
         title={refusal.message}

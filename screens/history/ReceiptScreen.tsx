@@ -16,7 +16,7 @@ import { formatDigitGroups } from '@/utils/formatNumber';
 
 import { formatBalance, formatRowAmount, ROW_ARTWORK } from './rowAppearance';
 
-/** Still, small and without a tick, so that staff cannot take it for the payment-complete screen. */
+/** Static and without a check mark, so that staff cannot mistake it for the payment-complete screen. */
 export default function ReceiptScreen({ route }: RootScreenProps<'Receipt'>): ReactElement {
   const { t, locale } = useTranslation();
   const { row } = route.params;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import AppText from '@/components/AppText';
 import ArtworkTile from '@/components/ArtworkTile';
 import Gradient from '@/components/Gradient';
+import QrCode from '@/components/QrCode';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radii, shadows, spacing } from '@/theme';
@@ -12,11 +12,9 @@ import { formatDigitGroups } from '@/utils/formatNumber';
 
 type MemberCardProps = { memberNumber: string; townName: string };
 
-const QR_CODE_SIZE = 184;
-// Scanners need four blank modules around the code, which is 21 modules wide.
-const QUIET_ZONE = Math.ceil((QR_CODE_SIZE / 21) * 4);
+// With its quiet zone the code is 29 modules wide, so each module is a whole number of points.
+const QR_CODE_SIZE = 29 * 9;
 
-/** The code is dark on white in both schemes, because many scanners cannot read an inverted one. */
 export default function MemberCard({ memberNumber, townName }: MemberCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -38,13 +36,8 @@ export default function MemberCard({ memberNumber, townName }: MemberCardProps):
           </View>
         </View>
         <View style={[styles.panel, { backgroundColor: colors.white }]}>
-          <View accessible role="img" aria-label={t('home.memberCard.qrCode')} style={styles.code}>
-            <QRCode
-              value={memberNumber}
-              size={QR_CODE_SIZE}
-              color={colors.black}
-              backgroundColor={colors.white}
-            />
+          <View accessible role="img" aria-label={t('home.memberCard.qrCode')}>
+            <QrCode value={memberNumber} size={QR_CODE_SIZE} />
           </View>
           <AppText variant="secondary" color="navy">
             {t('home.memberCard.number')}
@@ -71,6 +64,10 @@ const styles = StyleSheet.create({
   card: { gap: spacing.card, padding: spacing.card, borderRadius: radii.card },
   issuer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   issuerNames: { flex: 1 },
-  panel: { alignItems: 'center', paddingBottom: spacing.lg, borderRadius: radii.field },
-  code: { padding: QUIET_ZONE },
+  panel: {
+    alignItems: 'center',
+    paddingBottom: spacing.lg,
+    borderRadius: radii.field,
+    overflow: 'hidden',
+  },
 });

@@ -31,7 +31,7 @@ export default function PayeeCard({ shop }: PayeeCardProps): ReactElement {
         </AppText>
         {!isCompact && (
           <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
-            {details.join(t('pay.amount.separator'))}
+            {details.join(t('shops.separator'))}
           </AppText>
         )}
       </View>

@@ -38,6 +38,7 @@ export default function PaymentAmountScreen({
     return (
       <Screen title={t('pay.scan.title')}>
         <EmptyState
+          isAnnounced
           artwork="search"
           title={getRefusalMessage('not_member_shop', locale)}
           message={t('pay.amount.unknownShopAdvice')}

@@ -72,7 +72,11 @@ export default function PendingRequestDialog(): ReactElement | null {
       actions={actions}
       onDismiss={handleDismiss}
     >
-      <Banner tone="warning" message={t(`pay.pending.warnings.${pendingRequest.name}`)} />
+      <Banner
+        isAnnounced
+        tone="warning"
+        message={t(`pay.pending.warnings.${pendingRequest.name}`)}
+      />
     </Dialog>
   );
 }

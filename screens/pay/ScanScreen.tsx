@@ -53,6 +53,7 @@ export default function ScanScreen(): ReactElement {
     return (
       <Screen title={t('pay.scan.title')}>
         <EmptyState
+          isAnnounced
           artwork="error"
           title={t('pay.scan.failedTitle')}
           message={t('pay.scan.failedMessage')}

@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import Icon from '@/components/Icon';
+import { useSpringInStyle } from '@/hooks/useSpringInStyle';
 import { useTheme } from '@/hooks/useTheme';
 import { radii } from '@/theme';
 
@@ -15,12 +16,7 @@ type SuccessBadgeProps = { size: number };
 /** A check mark that springs in, with rings that keep spreading from it. */
 export default function SuccessBadge({ size }: SuccessBadgeProps): ReactElement {
   const { colors } = useTheme();
-  const scale = useSharedValue(0.4);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  useEffect(() => {
-    scale.set(withSpring(1, { duration: 600, dampingRatio: 0.5 }));
-  }, [scale]);
+  const scaleStyle = useSpringInStyle();
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>

@@ -52,12 +52,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     borderRadius: radii.round,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { flex: 1, minWidth: 0, minHeight: 48, fontSize: typography.body.fontSize },
 });

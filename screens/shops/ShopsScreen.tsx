@@ -48,6 +48,7 @@ export default function ShopsScreen(): ReactElement {
 
   const emptyState = hasShops ? (
     <EmptyState
+      isAnnounced
       artwork="search"
       title={t('shops.noMatch.title')}
       message={t('shops.noMatch.message')}

@@ -1,5 +1,3 @@
-import { toKatakana } from 'wanakana';
-
 import { genreSchema, type Genre, type Shop } from '@contract/shops';
 
 /** A null `area` or `genre` matches every shop. */
@@ -15,13 +13,18 @@ export type ShopIndex = {
   genres: Genre[];
 };
 
+// Unicode lists both syllabaries in the same order.
+const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
+
 /** Removes the differences of case, character width, kind of dash, and hiragana versus katakana. */
 function foldText(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[‐–—―−ー]/g, '-')
-    .replace(/[ぁ-ゖ]+/g, (hiragana) => toKatakana(hiragana));
+    .replace(/[ぁ-ゖ]/g, (hiragana) =>
+      String.fromCharCode(hiragana.charCodeAt(0) + KATAKANA_OFFSET),
+    );
 }
 
 function listAreas(shops: Shop[]): string[] {

@@ -38,7 +38,7 @@ export default function TabButton({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={[styles.tab, isRaised ? styles.raised : styles.level]}
+      style={[styles.tab, isRaised ? styles.raised : styles.flat]}
     >
       {children}
       <AppText
@@ -56,6 +56,6 @@ export default function TabButton({
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 3 },
-  level: { paddingTop: spacing.sm },
+  flat: { paddingTop: spacing.sm },
   raised: { marginTop: -sizes.tabBarOverhang },
 });

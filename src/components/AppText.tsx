@@ -23,11 +23,19 @@ export default function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const { lineHeight, ...font } = typography[variant];
+
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Both keep a paragraph from ending in a line of one word or character.
+      lineBreakStrategyIOS="push-out"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[
-        typography[variant],
+        font,
+        // iOS fits the height too but never scales a set line height, so a frame that is rounded
+        // down by a pixel would shrink the text to 4 points.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
         style,

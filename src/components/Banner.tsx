@@ -13,6 +13,8 @@ type BannerProps = {
   title?: string;
   tone?: Tone;
   icon?: IconName;
+  /** Announces the text to screen readers. A `danger` banner does so by default. */
+  isAnnounced?: boolean;
   /** Actions below the message. */
   children?: ReactNode;
 };
@@ -25,17 +27,17 @@ const TONE_ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle',
 };
 
-/** An inline message. A `danger` banner is also announced to screen readers. */
 export default function Banner({
   message,
   title,
   tone = 'primary',
   icon = TONE_ICONS[tone],
+  isAnnounced = tone === 'danger',
   children,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
-  useAnnouncement(tone === 'danger' ? message : undefined);
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join(' ') : undefined);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>

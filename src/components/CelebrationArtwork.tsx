@@ -1,7 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
+
+import { useSpringInStyle } from '@/hooks/useSpringInStyle';
 
 import type { ArtworkName } from './Artwork';
 import ArtworkTile from './ArtworkTile';
@@ -11,12 +13,7 @@ type CelebrationArtworkProps = { name: ArtworkName };
 
 /** Artwork that springs in among confetti. */
 export default function CelebrationArtwork({ name }: CelebrationArtworkProps): ReactElement {
-  const scale = useSharedValue(0.5);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  useEffect(() => {
-    scale.set(withSpring(1, { duration: 600, dampingRatio: 0.5 }));
-  }, [scale]);
+  const scaleStyle = useSpringInStyle();
 
   return (
     <Animated.View aria-hidden style={[styles.frame, scaleStyle]}>

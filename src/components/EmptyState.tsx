@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radii, spacing } from '@/theme';
 
 import AppText from './AppText';
@@ -11,6 +12,8 @@ export type EmptyStateProps = {
   artwork?: ArtworkName;
   title: string;
   message?: string;
+  /** Announces `title` to screen readers, for a state that is the result of the member's action. */
+  isAnnounced?: boolean;
   /** The next step, usually a `Button`. */
   children?: ReactNode;
 };
@@ -21,9 +24,11 @@ export default function EmptyState({
   artwork = 'empty',
   title,
   message,
+  isAnnounced = false,
   children,
 }: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
+  useAnnouncement(isAnnounced ? title : undefined);
 
   return (
     <View style={styles.state}>

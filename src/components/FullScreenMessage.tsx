@@ -1,4 +1,5 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +11,7 @@ import TownArtwork from './TownArtwork';
 
 /** A message that replaces the whole app. It can show before the first screen does. */
 export default function FullScreenMessage(props: EmptyStateProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   useEffect(() => hideSplashScreen(), []);
 
@@ -22,6 +23,8 @@ export default function FullScreenMessage(props: EmptyStateProps): ReactElement 
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
       contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
     >
+      {/* The covered screen may have set a white status bar. */}
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <EmptyState {...props} />
       <TownArtwork />
       <View style={{ height: insets.bottom, backgroundColor: colors.header }} />

@@ -45,7 +45,7 @@ export default function PointsAmount({
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={maxFontSize / fontSize}
-      style={{ fontSize, lineHeight: fontSize * 1.25 }}
+      style={{ fontSize }}
     >
       {formatNumber(displayedPoints)}
       <Text style={{ fontSize: Math.max(fontSize * 0.42, 16) }}> P</Text>

@@ -119,9 +119,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.button - 2,
     paddingVertical: spacing.md,
     fontSize: typography.body.fontSize,
-    // The box draws the focus ring.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
 });

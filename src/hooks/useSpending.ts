@@ -20,7 +20,7 @@ export function useSpending<Name extends SpendingName>(
   const { isLocked, runLocked } = useSpendingLock(onOutcome);
 
   return {
-    spend: (input) => runLocked((member) => sendSpending(member, name, input)),
+    spend: (input) => runLocked((client) => sendSpending(client, name, input)),
     isSpending: isLocked,
   };
 }

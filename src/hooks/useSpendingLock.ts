@@ -2,12 +2,12 @@ import { useStore } from 'zustand';
 
 import { useSessionStore } from '@/contexts/SessionContext';
 import type { SpendingName } from '@services/pendingRequestService';
-import type { Member, SpendingOutcome } from '@services/spendingService';
+import type { SpendingClient, SpendingOutcome } from '@services/spendingService';
 
 import { useApi } from './useApi';
 
 type SpendingTask<Name extends SpendingName> = (
-  member: Member,
+  client: SpendingClient,
 ) => Promise<SpendingOutcome<Name> | null>;
 
 type SpendingLock<Name extends SpendingName> = {

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { Path, Rect } from 'react-native-svg';
 
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { formatDigitGroups } from '@/utils/formatNumber';
@@ -9,6 +9,7 @@ import { payShop } from '@dev/client/members';
 
 import { createMember, creditPoints } from '../support/builders/members';
 import { createShop } from '../support/builders/town';
+import { decodeQrPath } from '../support/qrCode';
 import { network, renderApp } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
@@ -127,11 +128,20 @@ describe('the member card', () => {
     return member;
   }
 
-  it('shows the member number, and a code that holds only its digits', async () => {
+  function getCodeShape(type) {
+    return within(screen.getByRole('img')).UNSAFE_getByType(type).props;
+  }
+
+  it('shows the member number', async () => {
     const { memberNumber } = await openMemberCard();
 
     expect(screen.getByText(formatDigitGroups(memberNumber))).toBeOnTheScreen();
-    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(memberNumber);
+  });
+
+  it('shows a code that decodes to the digits of the member number', async () => {
+    const { memberNumber } = await openMemberCard();
+
+    expect(decodeQrPath(getCodeShape(Path).d)).toBe(memberNumber);
   });
 
   it('keeps the code black on white in the dark theme', async () => {
@@ -139,9 +149,7 @@ describe('the member card', () => {
 
     await act(async () => usePreferencesStore.setState({ theme: 'dark' }));
 
-    expect(screen.UNSAFE_getByType(QRCode).props).toMatchObject({
-      color: '#000000',
-      backgroundColor: '#FFFFFF',
-    });
+    expect(getCodeShape(Path).fill).toBe('#000000');
+    expect(getCodeShape(Rect).fill).toBe('#FFFFFF');
   });
 });

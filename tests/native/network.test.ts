@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { createNativeNetwork } from '@services/native/nativeNetwork';
 
@@ -53,4 +53,14 @@ test('finds a restored connection on refresh', async () => {
   await network.refresh();
 
   expect(listener).toHaveBeenLastCalledWith(true);
+});
+
+test('finds a connection that was restored while the app was in the background', async () => {
+  const { listener } = await subscribe(NO_CONNECTION);
+  const [, handleAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  nativeModule.getCurrentState.mockResolvedValue(WIFI);
+
+  handleAppStateChange('active');
+
+  await waitFor(() => expect(listener).toHaveBeenLastCalledWith(true));
 });

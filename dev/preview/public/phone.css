@@ -21,6 +21,13 @@ body,
   }
 }
 
+.keyboard-open {
+  background: #8e949c;
+}
+.keyboard-open #root {
+  height: calc(100% - 260px);
+}
+
 /* A phone has no scroll bars or focus rings. */
 .phone * {
   scrollbar-width: none;

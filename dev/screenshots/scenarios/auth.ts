@@ -28,6 +28,15 @@ export const scenarios: Scenarios = {
     await phone.tap('auth.signIn.submit');
     await phone.capture('busy');
   },
+  async keyboard(phone) {
+    await phone.launch();
+    await phone.showKeyboard();
+    await phone.scrollToEnd();
+    await phone.capture('sign-in');
+    await phone.tap('auth.signIn.signUp');
+    await phone.scrollToEnd();
+    await phone.capture('sign-up');
+  },
   moved: (phone, town) => launchRefused(phone, town, 'session_replaced'),
   frozen: (phone, town) => launchRefused(phone, town, 'account_frozen'),
   async 'sign-up'(phone) {

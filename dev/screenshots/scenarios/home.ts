@@ -4,6 +4,8 @@ export const scenarios: Scenarios = {
   async home(phone, town) {
     await phone.launch({ member: town.regular, device: { stepCount: 6842 } });
     await phone.capture();
+    await phone.scrollToEnd();
+    await phone.capture('end');
     await phone.tap('home.memberCard.title');
     await phone.capture('member-card');
   },

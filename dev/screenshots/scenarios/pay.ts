@@ -91,6 +91,11 @@ export const scenarios: Scenarios = {
     await phone.tap('pay.code.submit');
     await phone.capture('unknown-shop');
   },
+  async keyboard(phone, town) {
+    await openScanner(phone, town);
+    await phone.tap('pay.scan.enterCode');
+    await phone.showKeyboard();
+  },
   'scan-permission': (phone, town) =>
     openScanner(phone, town, { cameraPermission: 'undetermined' }),
   'scan-blocked': (phone, town) => openScanner(phone, town, { cameraPermission: 'blocked' }),

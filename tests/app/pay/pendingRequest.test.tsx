@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { callFunction } from '@dev/client/callables';
 
@@ -81,6 +82,14 @@ describe('a payment without an answer', () => {
     await phone.waitForRoute('PaymentComplete');
     const [first, second] = network.getRequests('createPayment');
     expect(second.idempotencyKey).not.toBe(first.idempotencyKey);
+  });
+
+  it('announces to screen readers that it may have gone through', async () => {
+    await createPendingPayment();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(PENDING_WARNING),
+    );
   });
 
   it('is not sent when its key cannot be saved', async () => {
