@@ -43,7 +43,7 @@ export const sessionRefusals = {
   },
   account_frozen: {
     code: 'permission-denied',
-    ja: 'このアカウントは利用を停止しています。まちの窓口にお問い合わせください。',
+    ja: 'このアカウントは停止中です。まちの窓口にご相談ください。',
     en: 'This account is suspended. Please contact the town office.',
   },
   account_deleted: {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -11,6 +10,7 @@ import Screen from '@/components/Screen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
+import { createZodResolver } from '@/utils/createZodResolver';
 import { showToast } from '@/utils/toast';
 import { MIN_PASSWORD_LENGTH, passwordSchema } from '@contract/textInput';
 import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
@@ -30,7 +30,7 @@ export default function ChangePasswordScreen({
   const { t } = useTranslation();
   const { firebase } = useServices();
   const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
-    resolver: zodResolver(passwordChangeSchema),
+    resolver: createZodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
   const { submitPassword, isPending, isSuccess, error, codeStep } = useReauthentication({

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -11,6 +10,7 @@ import SkeletonList from '@/components/SkeletonList';
 import { useServices } from '@/contexts/ServicesContext';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useTranslation } from '@/hooks/useTranslation';
+import { createZodResolver } from '@/utils/createZodResolver';
 import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
 import { enterSession } from '@services/authService';
 
@@ -27,7 +27,7 @@ export default function DeleteAccountScreen(): ReactElement {
   const accountQuery = useApiQuery('getAccount', {});
   const [isConfirming, setIsConfirming] = useState(false);
   const { control, handleSubmit, reset, setError } = useForm({
-    resolver: zodResolver(passwordFormSchema),
+    resolver: createZodResolver(passwordFormSchema),
     defaultValues: { password: '' },
   });
   const { submitPassword, isPending, error, codeStep } = useReauthentication({

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -9,6 +8,7 @@ import FormTextField from '@/components/FormTextField';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
+import { createZodResolver } from '@/utils/createZodResolver';
 import { isRefusedFor } from '@/utils/isRefusedFor';
 import { getRefusalMessage } from '@contract/refusals';
 import { phoneNumberSchema } from '@contract/sms';
@@ -33,7 +33,7 @@ export default function EnableTwoStepForm({ onEnabled }: EnableTwoStepFormProps)
   const getErrorMessage = useErrorMessage();
   const [phoneLastDigits, setPhoneLastDigits] = useState<string | null>(null);
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(phoneFormSchema),
+    resolver: createZodResolver(phoneFormSchema),
     defaultValues: { phoneNumber: '' },
   });
   const sending = useApiMutation('smsStart', {

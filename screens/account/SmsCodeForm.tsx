@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import FormIntro from '@/components/FormIntro';
 import FormTextField from '@/components/FormTextField';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
+import { createZodResolver } from '@/utils/createZodResolver';
 import { playHaptic } from '@/utils/haptics';
 import { isRefusedFor } from '@/utils/isRefusedFor';
 import type { CallableResponse } from '@contract/callables';
@@ -45,7 +45,7 @@ export default function SmsCodeForm({
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { control, handleSubmit, reset, setError } = useForm({
-    resolver: zodResolver(codeFormSchema),
+    resolver: createZodResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
+import { createZodResolver } from '@/utils/createZodResolver';
 import { emailSchema } from '@contract/textInput';
 import { requestPasswordReset } from '@services/authService';
 
@@ -31,7 +31,7 @@ export default function ForgotPasswordScreen({
     mutationFn: (email: string) => requestPasswordReset(firebase, email, locale),
   });
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(resetSchema),
+    resolver: createZodResolver(resetSchema),
     defaultValues: { email: route.params?.email ?? '' },
   });
 

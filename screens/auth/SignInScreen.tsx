@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
+import { createZodResolver } from '@/utils/createZodResolver';
 import { emailSchema } from '@contract/textInput';
 import { signInWithPassword } from '@services/authService';
 
@@ -30,7 +30,7 @@ export default function SignInScreen({ navigation }: RootScreenProps<'SignIn'>):
   const session = useSession();
   const signIn = useSessionStart(signInWithPassword);
   const { control, handleSubmit, getValues, setFocus } = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: createZodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import FormTextField from '@/components/FormTextField';
 import Screen from '@/components/Screen';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
+import { createZodResolver } from '@/utils/createZodResolver';
 import { emailSchema, MIN_PASSWORD_LENGTH, passwordSchema } from '@contract/textInput';
 import { signUpWithPassword } from '@services/authService';
 
@@ -24,7 +24,7 @@ export default function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const signUp = useSessionStart(signUpWithPassword);
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(signUpSchema),
+    resolver: createZodResolver(signUpSchema),
     defaultValues: { email: '', password: '' },
   });
 

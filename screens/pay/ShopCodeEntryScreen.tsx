@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import Screen from '@/components/Screen';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { typography } from '@/theme';
+import { createZodResolver } from '@/utils/createZodResolver';
 import { paymentCallables, QR_TOKEN_LENGTH } from '@contract/payments';
 
 export default function ShopCodeEntryScreen({
@@ -17,7 +17,7 @@ export default function ShopCodeEntryScreen({
 }: RootScreenProps<'ShopCodeEntry'>): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(paymentCallables.getShopByQrToken.request),
+    resolver: createZodResolver(paymentCallables.getShopByQrToken.request),
     defaultValues: { qrToken: '' },
   });
 

@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: sizes.button, borderRadius: radii.button },
   small: { borderRadius: radii.field },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

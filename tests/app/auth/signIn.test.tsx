@@ -137,7 +137,7 @@ describe('forgot password', () => {
 
     await requestReset(phone, email);
 
-    expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+    expect(await screen.findByText('Check your inbox')).toBeOnTheScreen();
     expect(await listResetRecipients()).toContain(email);
   });
 
@@ -146,7 +146,7 @@ describe('forgot password', () => {
 
     await requestReset(phone, 'unknown@example.jp');
 
-    expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+    expect(await screen.findByText('Check your inbox')).toBeOnTheScreen();
   });
 
   it('says "Try again later" when the request fails', async () => {
