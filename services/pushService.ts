@@ -11,7 +11,6 @@ export type PushMessage = {
   wasTapped: boolean;
 };
 
-/** Android 13 and later report `denied`, not `undetermined`, before the first prompt. */
 export type PushService = PermissionService & {
   /** The device's own token, or null without the permission. Never prompts. */
   register(): Promise<PushRegistration | null>;

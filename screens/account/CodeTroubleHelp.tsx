@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import Banner from '@/components/Banner';
 import Button from '@/components/Button';
 import { useTranslation } from '@/hooks/useTranslation';
-import FrozenAccountContact from '@screens/auth/FrozenAccountContact';
+import TownContactButtons from '@screens/auth/TownContactButtons';
 
 export default function CodeTroubleHelp(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export default function CodeTroubleHelp(): ReactElement {
 
   return (
     <Banner title={t('account.code.troubleTitle')} message={t('account.code.troubleMessage')}>
-      <FrozenAccountContact />
+      <TownContactButtons />
     </Banner>
   );
 }

@@ -5,8 +5,8 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { RefusedError } from '@services/apiClient';
 import { getAuthErrorReason } from '@services/authErrors';
 
-import FrozenAccountContact from './FrozenAccountContact';
 import RefusalBanner from './RefusalBanner';
+import TownContactButtons from './TownContactButtons';
 
 type AuthErrorBannerProps = { error: Error };
 
@@ -16,7 +16,7 @@ export default function AuthErrorBanner({ error }: AuthErrorBannerProps): ReactE
 
   return (
     <Banner tone="danger" message={getErrorMessage(error)}>
-      {getAuthErrorReason(error) === 'accountDisabled' && <FrozenAccountContact />}
+      {getAuthErrorReason(error) === 'accountDisabled' && <TownContactButtons />}
     </Banner>
   );
 }

@@ -4,7 +4,7 @@ import Banner from '@/components/Banner';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RefusalDetails } from '@contract/refusals';
 
-import FrozenAccountContact from './FrozenAccountContact';
+import TownContactButtons from './TownContactButtons';
 
 type RefusalBannerProps = { refusal: RefusalDetails };
 
@@ -26,7 +26,7 @@ export default function RefusalBanner({ refusal }: RefusalBannerProps): ReactEle
 
   return (
     <Banner tone="danger" message={refusal.message}>
-      {refusal.reason === 'account_frozen' && <FrozenAccountContact />}
+      {refusal.reason === 'account_frozen' && <TownContactButtons />}
     </Banner>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RootStack } from '@/navigation/RootStack';
-import { signInCodeRoute } from '@screens/account/SignInCodeRoute';
+import { signInCodeRoute } from '@screens/account/signInCodeRoute';
 
 import ForgotPasswordScreen from './ForgotPasswordScreen';
 import SignInScreen from './SignInScreen';

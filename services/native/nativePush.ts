@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
+import type { PermissionState } from '../permissions';
 import type { PushMessage, PushService } from '../pushService';
 import { toPermissionState } from './toPermissionState';
 
@@ -37,10 +38,18 @@ async function createChannel(): Promise<void> {
   });
 }
 
+async function getPermission(): Promise<PermissionState> {
+  const permission = toPermissionState(await Notifications.getPermissionsAsync());
+  if (Platform.OS !== 'android' || permission !== 'denied') return permission;
+  // Android 13 and later report `denied` before the first prompt, which also creates the channel.
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel ? 'denied' : 'undetermined';
+}
+
 // No notification handler is set: without one the system shows nothing while the app is open, and
 // the app shows the message itself.
 export const nativePush: PushService = {
-  getPermission: () => Notifications.getPermissionsAsync().then(toPermissionState),
+  getPermission,
 
   async requestPermission() {
     await createChannel();

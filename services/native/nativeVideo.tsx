@@ -1,7 +1,7 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView as PlayerView, type VideoPlayer } from 'expo-video';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 
 import type { VideoService, VideoViewProps } from '../videoService';
 
@@ -27,8 +27,16 @@ function VideoView(props: VideoViewProps): ReactElement {
 
   useEffect(() => setMuted(player, isMuted), [player, isMuted]);
   useEffect(() => {
-    if (isPaused) player.pause();
-    else player.play();
+    if (isPaused) {
+      player.pause();
+      return;
+    }
+    player.play();
+    // A phone call or Siri pauses the player, which has no controls with which to resume.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') player.play();
+    });
+    return () => subscription.remove();
   }, [player, isPaused]);
 
   return (

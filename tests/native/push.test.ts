@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { nativePush } from '@services/native/nativePush';
 
-import { GRANTED, PERMISSION_CASES } from './permissionResponses';
+import { DENIED, GRANTED, PERMISSION_CASES } from './permissionResponses';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
@@ -12,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -47,6 +48,7 @@ function subscribe() {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  Notifications.getNotificationChannelAsync.mockResolvedValue({ id: 'default' });
   setLaunchTap(null);
 });
 
@@ -54,6 +56,15 @@ test.each(PERMISSION_CASES)('reads the permission as %s', async (state, response
   Notifications.getPermissionsAsync.mockResolvedValue(response);
 
   expect(await nativePush.getPermission()).toBe(state);
+});
+
+test("reads Android's denial before the first prompt as undetermined", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue(DENIED);
+  Notifications.getNotificationChannelAsync.mockResolvedValue(null);
+
+  expect(await nativePush.getPermission()).toBe(
+    Platform.OS === 'android' ? 'undetermined' : 'denied',
+  );
 });
 
 test('has a channel before the prompt on Android, and none on iOS', async () => {

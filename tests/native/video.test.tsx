@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { EventEmitter } from 'expo';
 import { useVideoPlayer } from 'expo-video';
+import { AppState } from 'react-native';
 
 import { nativeVideo } from '@services/native/nativeVideo';
 
@@ -22,6 +23,15 @@ test('starts playing', () => {
   const { player } = renderVideo();
 
   expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+test('resumes when the app becomes active after an interruption', () => {
+  const { player } = renderVideo();
+  const [, handleAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  handleAppStateChange('active');
+
+  expect(player.play).toHaveBeenCalledTimes(2);
 });
 
 test('offers no way to seek', () => {

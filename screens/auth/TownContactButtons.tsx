@@ -8,7 +8,7 @@ import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { spacing } from '@/theme';
 import { normalizeDigits } from '@contract/textInput';
 
-export default function FrozenAccountContact(): ReactElement | null {
+export default function TownContactButtons(): ReactElement | null {
   const town = useApiQuery('getTown', {}).data?.town;
   const openUrl = useOpenUrl();
   if (!town) return null;
