@@ -26,34 +26,44 @@ export default function BoxActions({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isBusy = isOpening || prizeTable === undefined;
-  const hasNoKeys = keyCount === 0 && !isOpening;
+
+  function renderNote(text: string): ReactElement {
+    return (
+      <AppText variant="secondary" color="white" align="center" maxFontSizeMultiplier={1.5}>
+        {text}
+      </AppText>
+    );
+  }
 
   function getOpenLabel(): string {
     if (isBusy) return t(isOpening ? 'lottery.opening' : 'common.loading');
     return t(hasResult ? 'lottery.openAgain' : 'lottery.open');
   }
 
-  return (
-    <>
-      {hasNoKeys || (prizeTable === null && !isOpening) ? (
+  if (!isOpening && (keyCount === 0 || prizeTable === null)) {
+    return (
+      <>
         <Button
           variant="amber"
           icon={<Artwork name="quest" size={28} />}
           label={t('lottery.earnKeys')}
           onPress={() => navigation.navigate('Quests', undefined, { pop: true })}
         />
-      ) : (
-        <Button
-          variant="amber"
-          icon={<Artwork name="key" size={28} />}
-          label={getOpenLabel()}
-          isBusy={isBusy}
-          onPress={() => prizeTable && onOpen(prizeTable.id)}
-        />
-      )}
-      <AppText variant="secondary" color="white" align="center" maxFontSizeMultiplier={1.5}>
-        {t(hasNoKeys ? 'lottery.noKeys' : 'lottery.noRefund')}
-      </AppText>
+        {keyCount === 0 && renderNote(t('lottery.noKeys'))}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Button
+        variant="amber"
+        icon={<Artwork name="key" size={28} />}
+        label={getOpenLabel()}
+        isBusy={isBusy}
+        onPress={() => prizeTable && onOpen(prizeTable.id)}
+      />
+      {renderNote(t('lottery.noRefund'))}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { formatPoints } from '@/utils/formatNumber';
 import type { PrizeTable } from '@contract/lottery';
 
 const RESULT_ENTRANCE = ZoomIn.duration(240);
+const MAX_HEADLINE_SCALE = 1.25;
 
 type BoxHeadlineProps = {
   prizeTable: PrizeTable | null | undefined;
@@ -41,7 +42,12 @@ export default function BoxHeadline({
 
   if (prizePoints === undefined) {
     return (
-      <AppText variant="headline" color="white" align="center" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="headline"
+        color="white"
+        align="center"
+        maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+      >
         {getPrompt()}
       </AppText>
     );
@@ -49,7 +55,12 @@ export default function BoxHeadline({
 
   return (
     <Animated.View accessible aria-label={getResultText(prizePoints)} entering={RESULT_ENTRANCE}>
-      <AppText variant="headline" color="white" align="center" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="headline"
+        color="white"
+        align="center"
+        maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+      >
         {t(prizePoints > 0 ? 'lottery.win' : 'lottery.noPrize')}
       </AppText>
       {prizePoints > 0 ? (

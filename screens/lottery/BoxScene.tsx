@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/theme';
 
@@ -9,7 +10,7 @@ import CoinBurst from './CoinBurst';
 import LightRays from './LightRays';
 import Sparkles from './Sparkles';
 
-const SIZES = { regular: { chest: 250, headline: 128 }, short: { chest: 150, headline: 80 } };
+const SIZES = { regular: { chest: 250, headline: 128 }, compact: { chest: 150, headline: 80 } };
 
 type BoxSceneProps = {
   isShaking: boolean;
@@ -24,7 +25,9 @@ export default function BoxScene({
   prizePoints,
   children,
 }: BoxSceneProps): ReactElement {
-  const sizes = SIZES[useIsShortScreen() ? 'short' : 'regular'];
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const sizes = isShortScreen || isLargeText ? SIZES.compact : SIZES.regular;
   const isOpen = prizePoints !== undefined;
   const isWin = isOpen && prizePoints > 0;
 

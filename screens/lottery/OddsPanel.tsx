@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radii, spacing } from '@/theme';
@@ -15,6 +16,7 @@ type OddsPanelProps = { prizeTable: PrizeTable | null };
 export default function OddsPanel({ prizeTable }: OddsPanelProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const panelStyle = [styles.panel, { backgroundColor: colors.glass }];
 
   if (!prizeTable) {
@@ -35,7 +37,7 @@ export default function OddsPanel({ prizeTable }: OddsPanelProps): ReactElement 
       </AppText>
       <View style={styles.prizes}>
         {prizeTable.prizes.map(({ id, points, weight }) => (
-          <View key={id} accessible style={styles.prize}>
+          <View key={id} accessible style={isLargeText ? styles.prizeRow : styles.prizeColumn}>
             <AppText variant="bodyBold" color="white" isTabular>
               {points > 0 ? formatPoints(points) : t('lottery.noPrizeShort')}
             </AppText>
@@ -52,5 +54,11 @@ export default function OddsPanel({ prizeTable }: OddsPanelProps): ReactElement 
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.card },
   prizes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  prize: { flexGrow: 1, alignItems: 'center', minWidth: '21%' },
+  prizeColumn: { flexGrow: 1, alignItems: 'center', minWidth: '21%' },
+  prizeRow: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
 });

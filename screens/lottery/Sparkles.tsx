@@ -12,11 +12,15 @@ import type { ColorName } from '@/theme';
 
 type SparklesProps = { color: ColorName; size: number };
 
-/** Four sparkles in the corners of their parent. The two diagonal pairs brighten in turn. */
+/** Four sparkles in the corners of their parent. The two diagonal pairs grow in turn. */
 export default function Sparkles({ color, size }: SparklesProps): ReactElement {
   const cycle = useSharedValue(0);
-  const firstPairStyle = useAnimatedStyle(() => ({ opacity: 1 - cycle.get() * 0.6 }));
-  const secondPairStyle = useAnimatedStyle(() => ({ opacity: 0.4 + cycle.get() * 0.6 }));
+  const firstPairStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 - cycle.get() * 0.4 }],
+  }));
+  const secondPairStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 0.6 + cycle.get() * 0.4 }],
+  }));
 
   useEffect(() => cycle.set(withRepeat(withTiming(1, { duration: 1_100 }), -1, true)), [cycle]);
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import Banner from '@/components/Banner';
 import Button from '@/components/Button';
@@ -29,6 +29,13 @@ export default function TreasureBoxScreen({ route }: RootScreenProps<'TreasureBo
   const { step, isOpening } = opening;
   const prizeTable = data?.prizeTable;
   const prizePoints = step.name === 'revealed' ? step.prizePoints : undefined;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function handleConfirm(prizeTableId: string): void {
+    // Reading the odds can have scrolled the box and its result out of view.
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    opening.openBox(prizeTableId);
+  }
 
   const footer =
     error && !data ? (
@@ -56,6 +63,7 @@ export default function TreasureBoxScreen({ route }: RootScreenProps<'TreasureBo
       headerRight={keyCount !== undefined && <KeyPill keyCount={keyCount} />}
       footer={footer}
       contentStyle={styles.content}
+      scrollViewRef={scrollViewRef}
     >
       <BoxScene isShaking={isOpening} prizePoints={prizePoints}>
         <BoxHeadline prizeTable={prizeTable} isOpening={isOpening} prizePoints={prizePoints} />
@@ -75,7 +83,7 @@ export default function TreasureBoxScreen({ route }: RootScreenProps<'TreasureBo
           title={t('lottery.confirm.title')}
           message={t('lottery.confirm.message')}
           confirmLabel={t('lottery.confirm.submit')}
-          onConfirm={() => opening.openBox(step.prizeTableId)}
+          onConfirm={() => handleConfirm(step.prizeTableId)}
           onCancel={opening.resetStep}
         />
       )}
