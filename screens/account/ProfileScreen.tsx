@@ -8,7 +8,7 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { formatDate } from '@/utils/formatDate';
-import { formatDigitGroups } from '@/utils/formatNumber';
+import MemberNumberRow from '@screens/menu/MemberNumberRow';
 import MenuRow from '@screens/menu/MenuRow';
 
 export default function ProfileScreen({ navigation }: RootScreenProps<'Profile'>): ReactElement {
@@ -22,12 +22,7 @@ export default function ProfileScreen({ navigation }: RootScreenProps<'Profile'>
           <>
             <ListSection footnote={t('account.profile.emailNote')}>
               <MenuRow icon="mail-outline" tint="sky" title={email} subtitle={t('auth.email')} />
-              <MenuRow
-                icon="card-outline"
-                tint="amber"
-                title={formatDigitGroups(memberNumber)}
-                subtitle={t('home.memberCard.number')}
-              />
+              <MemberNumberRow memberNumber={memberNumber} />
               <MenuRow
                 icon="calendar-outline"
                 tint="lilac"

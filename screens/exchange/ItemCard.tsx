@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Card from '@/components/Card';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import { formatPoints } from '@/utils/formatNumber';
@@ -18,6 +19,7 @@ type ItemCardProps = { item: ExchangeItem; balance: number; onPress: () => void 
 export default function ItemCard({ item, balance, onPress }: ItemCardProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
   const problem = findItemProblem(item, balance);
 
   return (
@@ -25,7 +27,7 @@ export default function ItemCard({ item, balance, onPress }: ItemCardProps): Rea
       <ItemImage
         kind={item.kind}
         imageUrl={item.imageUrl}
-        size="medium"
+        size={isShortScreen ? 'small' : 'medium'}
         isDimmed={item.stock === 0}
       />
       <View style={styles.texts}>

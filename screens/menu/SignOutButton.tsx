@@ -30,7 +30,8 @@ export default function SignOutButton(): ReactElement {
         isVisible={isConfirming}
         artwork="key"
         title={t('menu.signOut.title')}
-        message={t('menu.signOut.message')}
+        // With large text, the message would push the error out of view.
+        message={signOut.error ? undefined : t('menu.signOut.message')}
         confirmLabel={t('menu.signOut.label')}
         isBusy={signOut.isPending}
         onConfirm={() => signOut.mutate()}

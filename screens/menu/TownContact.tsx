@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
-import Banner from '@/components/Banner';
 import Card from '@/components/Card';
 import ListSection from '@/components/ListSection';
 import TownArtwork from '@/components/TownArtwork';
@@ -10,10 +9,10 @@ import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radii, spacing } from '@/theme';
-import { formatDigitGroups } from '@/utils/formatNumber';
 import { normalizeDigits } from '@contract/textInput';
 import type { Town } from '@contract/town';
 
+import MemberNumberRow from './MemberNumberRow';
 import MenuRow from './MenuRow';
 
 type TownContactProps = { town: Town; memberNumber: string };
@@ -66,10 +65,9 @@ export default function TownContact({ town, memberNumber }: TownContactProps): R
           )}
         </ListSection>
       )}
-      <Banner
-        title={t('menu.memberNumber', { number: formatDigitGroups(memberNumber) })}
-        message={t('menu.contact.advice')}
-      />
+      <ListSection footnote={t('menu.contact.advice')}>
+        <MemberNumberRow memberNumber={memberNumber} />
+      </ListSection>
       {termsUrl !== null && (
         <ListSection>
           <MenuRow
