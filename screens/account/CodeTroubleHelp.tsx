@@ -22,7 +22,11 @@ export default function CodeTroubleHelp(): ReactElement {
   }
 
   return (
-    <Banner title={t('account.code.troubleTitle')} message={t('account.code.troubleMessage')}>
+    <Banner
+      isAnnounced
+      title={t('account.code.troubleTitle')}
+      message={t('account.code.troubleMessage')}
+    >
       <TownContactButtons />
     </Banner>
   );

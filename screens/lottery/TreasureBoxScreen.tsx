@@ -71,6 +71,7 @@ export default function TreasureBoxScreen({ route }: RootScreenProps<'TreasureBo
       {error && (
         <Banner
           tone="warning"
+          isAnnounced
           title={t(data ? 'common.refreshFailed' : 'common.loadFailed')}
           message={getErrorMessage(error)}
         />

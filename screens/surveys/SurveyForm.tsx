@@ -8,7 +8,6 @@ import Button from '@/components/Button';
 import DiscardGuard from '@/components/DiscardGuard';
 import ProgressBar from '@/components/ProgressBar';
 import Screen from '@/components/Screen';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
@@ -37,11 +36,9 @@ export default function SurveyForm({ survey }: SurveyFormProps): ReactElement {
   const questionOffsets = useRef<number[]>([]);
 
   const isClosed = survey.status === 'closed';
-  const closedMessage = isClosed ? getRefusalMessage('survey_closed', locale) : undefined;
   const invalidIndexes = findInvalidAnswerIndexes(questions, answers);
   const answeredCount = answers.filter((answer) => !isAnswerEmpty(answer)).length;
   const progressText = t('surveys.progress', { answeredCount, questionCount: questions.length });
-  useAnnouncement(closedMessage);
 
   function handleSubmit(): void {
     const [firstInvalidIndex] = invalidIndexes;
@@ -89,7 +86,11 @@ export default function SurveyForm({ survey }: SurveyFormProps): ReactElement {
     <Screen
       title={t('surveys.title')}
       headerBottom={!isClosed && progress}
-      footer={closedMessage !== undefined && <Banner tone="warning" message={closedMessage} />}
+      footer={
+        isClosed && (
+          <Banner tone="warning" isAnnounced message={getRefusalMessage('survey_closed', locale)} />
+        )
+      }
       scrollViewRef={scrollViewRef}
     >
       <SurveyIntro survey={survey} />

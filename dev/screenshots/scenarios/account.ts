@@ -51,6 +51,8 @@ export const scenarios: Scenarios = {
     await phone.waitFor('account.code.introTitle');
     await phone.fill('account.code.label', await getLatestSmsCode());
     await phone.capture('code');
+    await phone.showKeyboard();
+    await phone.capture('keyboard');
   },
   async 'disable-sms'(phone) {
     await phone.launch({ member: await createTwoStepMember() });

@@ -4,18 +4,16 @@ import type { ReactElement } from 'react';
 import Button from '@/components/Button';
 import EmptyState, { type EmptyStateProps } from '@/components/EmptyState';
 import Screen from '@/components/Screen';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** Replaces the player. `children` are the actions above "Back to quests". */
 export default function AdvertMessage({ children, ...stateProps }: EmptyStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  useAnnouncement(stateProps.title);
 
   return (
     <Screen>
-      <EmptyState {...stateProps}>
+      <EmptyState isAnnounced {...stateProps}>
         {children}
         <Button
           label={t('quests.advert.back')}

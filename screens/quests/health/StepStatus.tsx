@@ -24,7 +24,12 @@ export default function StepStatus({
 
   if (error) {
     return (
-      <Banner tone="warning" title={t('quests.health.syncFailed')} message={getErrorMessage(error)}>
+      <Banner
+        tone="warning"
+        isAnnounced
+        title={t('quests.health.syncFailed')}
+        message={getErrorMessage(error)}
+      >
         <Button size="small" label={t('common.retry')} icon="refresh" onPress={syncSteps} />
       </Banner>
     );
