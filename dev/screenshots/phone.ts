@@ -1,7 +1,9 @@
+import { I18n, type TranslateOptions } from 'i18n-js';
 import type { Locator, Page } from 'playwright-core';
 
 import type { RootStackParamList } from '@/navigation/routes';
-import { translateKey, type TextValues } from '@/translations/translate';
+import en from '@/translations/en';
+import ja from '@/translations/ja';
 import type { Locale } from '@contract/primitives';
 import type { PushMessage } from '@services/pushService';
 
@@ -25,13 +27,13 @@ export type Phone = CallableFaults & {
     route: Name,
     params?: RootStackParamList[Name],
   ): Promise<void>;
-  t(key: string, values?: TextValues): string;
+  t(key: string, values?: TranslateOptions): string;
   /** Taps the topmost element whose text or label is the translation of `key`. */
-  tap(key: string, values?: TextValues): Promise<void>;
+  tap(key: string, values?: TranslateOptions): Promise<void>;
   tapText(text: string | RegExp): Promise<void>;
   /** Types into the field whose label or placeholder is the translation of `key`. */
   fill(key: string, text: string): Promise<void>;
-  waitFor(key: string, values?: TextValues): Promise<void>;
+  waitFor(key: string, values?: TranslateOptions): Promise<void>;
   scrollToEnd(): Promise<void>;
   /** Takes a keyboard's height away from the app, as its keyboard avoidance does on a phone. */
   showKeyboard(): Promise<void>;
@@ -55,7 +57,8 @@ type PhoneOptions = {
 export async function createPhone(page: Page, options: PhoneOptions): Promise<Phone> {
   const { appUrl, locale, textScale, onCapture } = options;
   const { faults, isIdle } = await interceptCallables(page);
-  const t: Phone['t'] = (key, values) => translateKey(locale, key, values);
+  const i18n = new I18n({ ja, en }, { locale, missingBehavior: 'error' });
+  const t: Phone['t'] = (key, values) => i18n.t(key, values);
 
   async function waitUntilIdle(): Promise<void> {
     do await page.waitForTimeout(SETTLE_DURATION_MS);

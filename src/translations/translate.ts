@@ -1,3 +1,5 @@
+import { I18n } from 'i18n-js';
+
 import type { Locale } from '@contract/primitives';
 
 import en from './en';
@@ -14,32 +16,12 @@ type KeyPaths<Texts> = {
 
 export type TranslationKey = KeyPaths<typeof ja>;
 
-/** Fills the text's `%{name}` placeholders. `count` also selects the plural form. */
-export type TextValues = Record<string, string | number>;
+/** `values` fill the text's `%{name}` placeholders. */
+export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
 
-export type Translate = (key: TranslationKey, values?: TextValues) => string;
-
-type TextTree = { [name: string]: string | TextTree };
-
-const TEXTS: Record<Locale, TextTree> = { ja, en };
-
-function getText(locale: Locale, key: string): string | TextTree | undefined {
-  let node: string | TextTree | undefined = TEXTS[locale];
-  for (const name of key.split('.')) node = typeof node === 'object' ? node[name] : undefined;
-  return node;
-}
-
-/** `i18n-js` is not used, because with lodash and bignumber.js it exceeds the bundle's budget. */
-export function translateKey(locale: Locale, key: string, values: TextValues = {}): string {
-  const node = getText(locale, key);
-  const text = typeof node === 'object' ? node[values.count === 1 ? 'one' : 'other'] : node;
-  if (typeof text !== 'string') throw new Error(`No text for key=${key} in locale=${locale}`);
-  return text.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
-    String(values[name] ?? placeholder),
-  );
-}
+const i18n = new I18n({ ja, en });
 
 export const translators: Record<Locale, Translate> = {
-  ja: (key, values) => translateKey('ja', key, values),
-  en: (key, values) => translateKey('en', key, values),
+  ja: (key, values) => i18n.t(key, { ...values, locale: 'ja' }),
+  en: (key, values) => i18n.t(key, { ...values, locale: 'en' }),
 };
