@@ -23,5 +23,5 @@ export function computeCheckDigit(digits: string): string {
 
 export const memberNumberSchema = createDigitsSchema(MEMBER_NUMBER_LENGTH).refine(
   (digits) => computeCheckDigit(digits) === '0',
-  'The check digit of memberNumber does not match',
+  { params: { ja: '番号に打ちまちがいがあります', en: 'the check digit does not match' } },
 );

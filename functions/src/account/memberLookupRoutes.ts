@@ -22,7 +22,12 @@ const MAX_SEARCH_RESULTS = 20;
 const searchSchema = z
   .strictObject({ email: emailSchema, phoneNumber: phoneNumberSchema })
   .partial()
-  .refine((search) => Object.keys(search).length === 1, 'Give either email or phoneNumber');
+  .refine((search) => Object.keys(search).length === 1, {
+    params: {
+      ja: 'email と phoneNumber のどちらか一方を指定してください',
+      en: 'give either email or phoneNumber',
+    },
+  });
 
 export const memberLookupRoutes: AdminRoute[] = [
   defineAdminRoute({

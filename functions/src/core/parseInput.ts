@@ -7,6 +7,11 @@ const issueTranslators = { ja: z.locales.ja().localeError, en: z.locales.en().lo
 
 export type InputProblem = { field: string; problem: string };
 
+/** Zod translates its own checks. A `refine` gives its texts as `params: { ja, en }`. */
+function describeIssue(issue: z.core.$ZodIssue, locale: Locale): string {
+  return (issue.code === 'custom' && issue.params?.[locale]) || issue.message;
+}
+
 /** Validates `input`, and throws the refusal that `createRefusal` builds from the first problem. */
 export function parseInput<Output>(
   schema: z.ZodType<Output>,
@@ -20,5 +25,5 @@ export function parseInput<Output>(
   const [issue] = result.error.issues;
   const unknownKeys = issue?.code === 'unrecognized_keys' ? issue.keys.slice(0, 1) : [];
   const field = [...(issue?.path ?? []), ...unknownKeys].join('.');
-  throw createRefusal({ field, problem: issue?.message ?? '' });
+  throw createRefusal({ field, problem: issue ? describeIssue(issue, locale) : '' });
 }

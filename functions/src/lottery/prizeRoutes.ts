@@ -19,10 +19,10 @@ const newPrizesSchema = z
   .array(newPrizeSchema)
   .max(MAX_PRIZE_COUNT)
   .refine((prizes) => new Set(prizes.map((prize) => prize.points)).size === prizes.length, {
-    error: 'two prizes have the same points',
+    params: { ja: '同じポイントの当たりが2つあります', en: 'two prizes have the same points' },
   })
   .refine((prizes) => prizes.length === 0 || prizes.some((prize) => prize.points > 0), {
-    error: 'no prize has points above 0',
+    params: { ja: '1 P 以上の当たりがありません', en: 'no prize has points above 0' },
   });
 
 const prizeSummarySchema = z.object({

@@ -12,7 +12,10 @@ export const periodSchema = z
     from: dateSchema.default(FIRST_DATE).describe('The first day, in Japan time'),
     to: dateSchema.default(LAST_DATE).describe('The last day, in Japan time. It is included'),
   })
-  .refine(({ from, to }) => from <= to, { path: ['to'], message: 'to >= from' });
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    params: { ja: 'from と同じ日か、それより後にしてください', en: 'must not be before from' },
+  });
 export type Period = z.infer<typeof periodSchema>;
 
 export const monthSchema = z
