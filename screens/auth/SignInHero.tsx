@@ -21,7 +21,7 @@ export default function SignInHero({ isCompact }: SignInHeroProps): ReactElement
   const insets = useSafeAreaInsets();
 
   return (
-    <Gradient name="sunset" style={[styles.hero, { paddingTop: insets.top + spacing.md }]}>
+    <Gradient name="sunset" style={[styles.hero, { marginTop: insets.top }]}>
       <View style={styles.brand}>
         {!isCompact && (
           <View style={[styles.logo, { backgroundColor: colors.white }]}>
@@ -43,7 +43,7 @@ export default function SignInHero({ isCompact }: SignInHeroProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
+  hero: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, paddingTop: spacing.md },
   brand: { alignItems: 'center', paddingHorizontal: spacing.lg },
   logo: { marginVertical: spacing.sm, padding: 13, borderRadius: 24 },
 });

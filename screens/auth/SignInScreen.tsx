@@ -10,7 +10,7 @@ import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSession } from '@/hooks/useSession';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme';
+import { gradients, spacing } from '@/theme';
 import { createZodResolver } from '@/utils/createZodResolver';
 import { emailSchema } from '@contract/textInput';
 import { signInWithPassword } from '@services/authService';
@@ -41,7 +41,7 @@ export default function SignInScreen({ navigation }: RootScreenProps<'SignIn'>):
   });
 
   return (
-    <Screen hasLightStatusBar contentStyle={styles.content}>
+    <Screen hasLightStatusBar statusBarColor={gradients.sunset[0]} contentStyle={styles.content}>
       <SignInHero isCompact={isShortScreen || Boolean(signOutRefusal)} />
       <View style={styles.form}>
         {signOutRefusal && <RefusalBanner refusal={signOutRefusal} />}

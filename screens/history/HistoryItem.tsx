@@ -53,7 +53,7 @@ export default function HistoryItem({
         <SpringPressable isWide testID="history-row" onPress={onPress} style={styles.row}>
           <ArtworkTile name={ROW_ARTWORK[row.type]} size={44} />
           <View style={[styles.content, !isLargeText && styles.inlineContent]}>
-            <View style={styles.description}>
+            <View style={!isLargeText && styles.inlineDescription}>
               <AppText variant="bodyBold">{row.label ?? typeName}</AppText>
               <AppText variant="secondary" color="textSecondary">
                 {row.label === null ? time : t('history.timeAndType', { time, typeName })}
@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   content: { flex: 1, columnGap: spacing.sm },
-  inlineContent: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  description: { flexShrink: 1 },
+  inlineContent: { flexDirection: 'row', alignItems: 'center' },
+  inlineDescription: { flex: 1 },
 });

@@ -29,7 +29,8 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
       role="tablist"
       style={[
         styles.bar,
-        { backgroundColor: colors.tabBar, paddingBottom: Math.max(insets.bottom, spacing.sm) },
+        { backgroundColor: colors.tabBar, borderTopColor: colors.divider },
+        { paddingBottom: Math.max(insets.bottom, spacing.sm) },
       ]}
     >
       <TabButton label={t('common.tabs.home')} {...getTabProps('Home')}>
@@ -60,6 +61,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     paddingHorizontal: spacing.xs,
+    // In the dark scheme the cards that scroll beneath the bar have its colour.
+    borderTopWidth: StyleSheet.hairlineWidth,
     boxShadow: shadows.card,
   },
 });

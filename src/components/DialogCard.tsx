@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: radii.card },
   content: { gap: spacing.md, padding: 20 },
   artwork: { alignSelf: 'center' },
-  actions: { gap: spacing.xs, paddingHorizontal: 20, paddingBottom: spacing.md },
+  actions: { gap: spacing.xs, paddingHorizontal: 20, paddingBottom: spacing.lg },
 });

@@ -31,6 +31,8 @@ type ScreenProps = {
   gradient?: GradientName;
   /** For a screen whose own content is dark behind the status bar. */
   hasLightStatusBar?: boolean;
+  /** Without a title: an opaque strip behind the status bar, below which the content scrolls. */
+  statusBarColor?: string;
   /** False for a list, map or camera, which then fills the screen without margins. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -47,6 +49,7 @@ export default function Screen({
   footer,
   gradient,
   hasLightStatusBar = gradient !== undefined,
+  statusBarColor,
   isScrollable = true,
   contentStyle,
   scrollViewRef,
@@ -92,12 +95,16 @@ export default function Screen({
           <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
         ) : null}
       </KeyboardAvoidingView>
+      {statusBarColor !== undefined && (
+        <View style={[styles.statusBar, { height: insets.top, backgroundColor: statusBarColor }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });

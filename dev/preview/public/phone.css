@@ -22,7 +22,7 @@ body,
 }
 
 .keyboard-open {
-  background: #8e949c;
+  background: #8e949c !important;
 }
 .keyboard-open #root {
   height: calc(100% - 260px);
