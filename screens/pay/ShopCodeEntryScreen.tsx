@@ -30,11 +30,7 @@ export default function ShopCodeEntryScreen({
       title={t('pay.code.title')}
       footer={<Button label={t('pay.code.submit')} onPress={handleNext} />}
     >
-      <FormIntro
-        artwork="shop"
-        title={t('pay.code.introTitle')}
-        message={t('pay.code.introMessage', { length: QR_TOKEN_LENGTH })}
-      />
+      {/* The field comes first, because the keyboard leaves room for little else on a small phone. */}
       <FormTextField
         control={control}
         name="qrToken"
@@ -48,6 +44,11 @@ export default function ShopCodeEntryScreen({
         maxFontSizeMultiplier={1.3}
         style={styles.input}
         onSubmitEditing={() => handleNext()}
+      />
+      <FormIntro
+        artwork="shop"
+        title={t('pay.code.introTitle')}
+        message={t('pay.code.introMessage', { length: QR_TOKEN_LENGTH })}
       />
     </Screen>
   );

@@ -22,7 +22,9 @@ const VARIANTS = {
   glass: { label: 'white', fill: 'glass' },
 } satisfies Record<string, ButtonColors>;
 
-const DISABLED_COLORS: ButtonColors = { label: 'textSecondary', fill: 'divider' };
+function getDisabledColors(variant: ButtonVariant): ButtonColors {
+  return { label: 'textSecondary', fill: variant === 'text' ? undefined : 'divider' };
+}
 
 export type ButtonVariant = keyof typeof VARIANTS;
 
@@ -53,7 +55,7 @@ export default function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const palette: ButtonColors = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
+  const palette: ButtonColors = isDisabled ? getDisabledColors(variant) : VARIANTS[variant];
   const iconElement = typeof icon === 'string' ? <Icon name={icon} color={palette.label} /> : icon;
 
   return (
