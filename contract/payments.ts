@@ -54,7 +54,7 @@ export const paymentCallables = {
 export const paymentRefusals = {
   not_member_shop: {
     code: 'not-found',
-    ja: 'このコードは加盟店のものではありません。',
+    ja: '加盟店のコードではありません。',
     en: 'This code is not a member shop.',
   },
 } satisfies RefusalDefinitions;
