@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import AppText from '@/components/AppText';
 import Card from '@/components/Card';
@@ -12,9 +18,12 @@ import type { Shop } from '@contract/shops';
 
 type ShopCardProps = { shop: Shop; style?: StyleProp<ViewStyle> };
 
+const MIN_WIDTH_FOR_LARGE_TILE = 360;
+
 export default function ShopCard({ shop, style }: ShopCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TILE;
   // Without an area, the address tells apart the branches that share a name.
   const category = [t(`shops.genres.${shop.genre}`), shop.area || shop.address]
     .filter(Boolean)
@@ -25,7 +34,7 @@ export default function ShopCard({ shop, style }: ShopCardProps): ReactElement {
       style={[styles.card, style]}
       onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
     >
-      <GenreTile genre={shop.genre} />
+      <GenreTile genre={shop.genre} size={isNarrow ? 40 : 56} />
       <View style={styles.texts}>
         <AppText testID="shop-name" variant="heading">
           {shop.name}

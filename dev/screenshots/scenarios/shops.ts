@@ -32,7 +32,8 @@ export const scenarios: Scenarios = {
     await phone.tapText('本町');
     await phone.capture('list');
     await phone.tap('shops.viewModes.map');
-    await phone.tapText('とうふ工房 しらゆき');
+    // Which shops are clustered depends on the width, and only a cluster's marker has a number.
+    await phone.page.getByTestId('map-marker').filter({ hasNotText: /\d/ }).first().click();
     await phone.capture('map');
     await phone.tap('shops.viewModes.list');
     await phone.fill('shops.keyword', 'すし');
