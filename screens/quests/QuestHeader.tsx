@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import ArtworkTile from '@/components/ArtworkTile';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import type { EnabledQuests } from '@contract/quests';
@@ -18,10 +19,11 @@ type QuestHeaderProps = {
 
 export default function QuestHeader({ quest, status, action }: QuestHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
       <View style={styles.summary}>
-        <ArtworkTile name={QUEST_ARTWORK[quest]} />
+        {!isLargeText && <ArtworkTile name={QUEST_ARTWORK[quest]} />}
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <AppText role="heading" variant="heading" style={styles.title}>

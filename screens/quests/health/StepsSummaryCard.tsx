@@ -6,6 +6,7 @@ import AppText from '@/components/AppText';
 import ArtworkTile from '@/components/ArtworkTile';
 import Card from '@/components/Card';
 import ProgressBar from '@/components/ProgressBar';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import type { TranslationKey } from '@/translations/translate';
@@ -29,6 +30,7 @@ type StepsSummaryCardProps = { home: CallableResponse<'getHome'> };
 
 export default function StepsSummaryCard({ home }: StepsSummaryCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { steps, access, error } = useSteps(home);
 
@@ -41,7 +43,7 @@ export default function StepsSummaryCard({ home }: StepsSummaryCardProps): React
 
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('Quests')}>
-      <ArtworkTile name="shoe" size={44} />
+      {!isLargeText && <ArtworkTile name="shoe" size={44} />}
       <View style={styles.content}>
         <View style={styles.texts}>
           <AppText variant="title" isTabular>
