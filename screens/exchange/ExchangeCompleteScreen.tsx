@@ -28,7 +28,7 @@ export default function ExchangeCompleteScreen({
     <Screen footer={<Button label={t('common.done')} onPress={navigation.popToTop} />}>
       <View style={styles.hero}>
         <CelebrationArtwork name={order.kind === 'support' ? 'heart' : 'gift'} />
-        <AppText role="heading" variant="headline" align="center">
+        <AppText role="heading" variant="headline" align="center" maxFontSizeMultiplier={1.35}>
           {title}
         </AppText>
         <AppText color="textSecondary" align="center">

@@ -30,6 +30,8 @@ export default function PickupCode({ code }: PickupCodeProps): ReactElement {
         color="navy"
         align="center"
         isTabular
+        // The digits already fill the line. A wrapped code could be read without its last group.
+        maxFontSizeMultiplier={1}
       >
         {formatDigitGroups(code)}
       </AppText>
