@@ -45,14 +45,17 @@ export default function TownWalkCard({ quests }: TownWalkCardProps): ReactElemen
     );
   }
 
-  const mapButton = (
-    <Chip label={t('quests.town.map')} onPress={() => navigation.navigate('SpotMap')} />
-  );
+  const mapButtonProps = {
+    label: t('quests.town.map'),
+    onPress: () => navigation.navigate('SpotMap'),
+  };
 
   return (
     <Card style={styles.card}>
-      <QuestHeader quest="town" action={!isLargeText && mapButton} />
-      {isLargeText && mapButton}
+      <QuestHeader quest="town" action={!isLargeText && <Chip {...mapButtonProps} />} />
+      {isLargeText && (
+        <Button size="small" variant="outline" icon="map-outline" {...mapButtonProps} />
+      )}
       <LocationBanner status={status} onRequestPosition={requestPosition} />
       {spots.slice(0, visibleCount).map((spot) => (
         <Fragment key={spot.id}>
