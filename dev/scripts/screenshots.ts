@@ -50,7 +50,8 @@ function selectVariants(names: string[] | undefined): Variant[] {
 function groupByLaunch(variants: Variant[]): [Variant, ...Variant[]][] {
   const groups = new Map<string, [Variant, ...Variant[]]>();
   for (const variant of variants) {
-    const key = `${variant.locale}/${variant.textScale}`;
+    // Text is scaled once, for the width at launch, so a scaled variant cannot share its page.
+    const key = variant.textScale === 1 ? variant.locale : variant.name;
     const group = groups.get(key);
     groups.set(key, group ? [...group, variant] : [variant]);
   }

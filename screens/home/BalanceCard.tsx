@@ -24,7 +24,7 @@ export default function BalanceCard({ points }: BalanceCardProps): ReactElement 
     <View testID="balance-card" style={styles.shadow}>
       <Gradient name="balance" isDiagonal style={styles.card}>
         <View style={styles.titleRow}>
-          <AppText color="white" style={styles.title}>
+          <AppText color="white" maxFontSizeMultiplier={1.5} style={styles.title}>
             {t('home.balance')}
           </AppText>
           <SpringPressable
@@ -32,7 +32,9 @@ export default function BalanceCard({ points }: BalanceCardProps): ReactElement 
             onPress={() => navigation.navigate('History')}
             style={styles.historyLink}
           >
-            <AppText color="white">{t('history.title')}</AppText>
+            <AppText color="white" maxFontSizeMultiplier={1.5}>
+              {t('history.title')}
+            </AppText>
             <Icon name="chevron-forward" size={16} color="white" />
           </SpringPressable>
         </View>

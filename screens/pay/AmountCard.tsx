@@ -52,8 +52,11 @@ export default function AmountCard({
       </View>
       <Divider />
       <View style={styles.balanceRow}>
-        <AppText isTabular>
-          {t('pay.balance')} <AppText variant="bodyBold">{formatPoints(balance)}</AppText>
+        <AppText isTabular maxFontSizeMultiplier={1.5}>
+          {t('pay.balance')}{' '}
+          <AppText variant="bodyBold" maxFontSizeMultiplier={1.5}>
+            {formatPoints(balance)}
+          </AppText>
         </AppText>
         {balance > 0 && <Chip label={t('pay.amount.useAll')} onPress={onUseAll} />}
       </View>

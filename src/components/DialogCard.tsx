@@ -46,7 +46,7 @@ export default function DialogCard({
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {artwork && <ArtworkTile name={artwork} size={72} style={styles.artwork} />}
-          <AppText role="heading" variant="title" align="center">
+          <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
           {message !== undefined && <AppText align="center">{message}</AppText>}
