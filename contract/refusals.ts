@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { RefusalDefinitions } from './definitions';
 import { exchangeRefusals } from './exchange';

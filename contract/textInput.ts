@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Converts full-width digits to ASCII and removes the spaces and dashes that group them. */
 export function normalizeDigits(text: string): string {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { addresses } from './addresses';
 import { requestJson, type TokenHolder } from './http';

@@ -4,7 +4,7 @@ import {
   type CallableRequest,
   type CallableResponse,
 } from '@contract/callables';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { addresses } from './addresses';
 import { getAuthorizationHeader, requestJson, type TokenHolder } from './http';

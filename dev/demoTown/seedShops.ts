@@ -1,5 +1,5 @@
 import type { Genre } from '@contract/shops';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createRecord } from '../client/admin';
 import type { TokenHolder } from '../client/http';

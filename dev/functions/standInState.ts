@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** What the server's stand-ins record and obey. `controlStandIns` reads and changes it. */
 export const standInStateSchema = z.object({

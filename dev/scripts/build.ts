@@ -1,7 +1,7 @@
 import { build } from 'esbuild';
 import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { PROJECT_ID } from '../client/addresses';
 import logins from '../logins.json';

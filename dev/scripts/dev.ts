@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import QRCode from 'qrcode';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { runSchedules } from '../client/control';
 import { seedDemoTown } from '../demoTown/seedDemoTown';

@@ -1,6 +1,6 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { ServerResponse } from 'node:http';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const messageSchema = z.object({ response: z.instanceof(ServerResponse) });
 

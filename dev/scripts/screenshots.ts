@@ -4,7 +4,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { DemoTown } from '../demoTown/demoTown';
 import { seedDemoTown } from '../demoTown/seedDemoTown';

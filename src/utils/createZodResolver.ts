@@ -1,5 +1,5 @@
 import { set, type FieldErrors, type FieldValues, type Resolver } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 /**
  * Validates a form with `schema`. `@hookform/resolvers` is not used, because Metro resolves it to

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 
 import { resetServer } from '@dev/client/control';
 import { firestore } from '@functions/database/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { startFunctionsHost } from '../support/serverHost';
 import { runSimulation } from './runSimulation';

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { PAYMENT_LINK_PREFIX } from '@contract/links';
 

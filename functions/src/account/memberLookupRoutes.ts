@@ -1,6 +1,6 @@
 import { phoneNumberSchema } from '@contract/sms';
 import { emailSchema } from '@contract/textInput';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { createPageSchema, pageQuerySchema, readPage } from '../admin/paging';

@@ -1,6 +1,6 @@
 import { walletSchema } from '@contract/ledger';
 import { memberNumberSchema } from '@contract/memberNumber';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { firestore } from '../database/firestore';
 import { readDocuments, type Reader } from '../database/readDocuments';

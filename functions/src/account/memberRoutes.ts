@@ -1,5 +1,5 @@
 import { emailSchema } from '@contract/textInput';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 
 import type { Locale } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Dependencies } from '../core/dependencies';
 import { parseInput } from '../core/parseInput';

@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import type { ContentRecord } from '../database/contentRecord';
 import { firestore, type Collection } from '../database/firestore';

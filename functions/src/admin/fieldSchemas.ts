@@ -1,5 +1,5 @@
 import { idempotencyKeySchema, idSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { InputProblem } from '../core/parseInput';
 import { Refusal } from '../core/refusal';

@@ -1,6 +1,6 @@
 import { idSchema } from '@contract/primitives';
 import type { DocumentData, Query } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Collection } from '../database/firestore';
 import { requireRecord } from './records';

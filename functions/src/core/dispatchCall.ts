@@ -1,7 +1,7 @@
 import { callables, type CallableName, type CallableResponse } from '@contract/callables';
 import { localeSchema, type Locale } from '@contract/primitives';
 import type { CallableRequest } from 'firebase-functions/v2/https';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Caller, Handler } from './callContext';
 import type { Dependencies } from './dependencies';

@@ -1,9 +1,10 @@
 import type { Locale } from '@contract/primitives';
-import { z } from 'zod';
+import type * as z from 'zod';
+import { en, ja } from 'zod/locales';
 
 import type { Refusal } from './refusal';
 
-const issueTranslators = { ja: z.locales.ja().localeError, en: z.locales.en().localeError };
+const issueTranslators = { ja: ja().localeError, en: en().localeError };
 
 export type InputProblem = { field: string; problem: string };
 

@@ -1,5 +1,5 @@
 import { getLocalDate } from '@contract/japanTime';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { AdminContext } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { memberNumberSchema } from '@contract/memberNumber';
 import pMap from 'p-map';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { AdminContext } from '../admin/adminRoute';
 import { requireActiveRecord } from '../admin/records';

@@ -1,6 +1,6 @@
 import { memberNumberSchema } from '@contract/memberNumber';
 import { idSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import {

@@ -1,5 +1,5 @@
 import { transactionNumberSchema, type RowType } from '@contract/ledger';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { requireRecord } from '../admin/records';
 import { ledgerRows, ledgerRowSchema, type LedgerRow } from '../ledger/rows';

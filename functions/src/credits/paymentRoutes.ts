@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { idempotencyHeadersSchema, pointsSchema, reasonSchema } from '../admin/fieldSchemas';

@@ -1,6 +1,6 @@
 import { getStartOfLocalDate, toJapanTime } from '@contract/japanTime';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { expirySchema } from '../database/expiry';
 import { defineCollection } from '../database/firestore';

@@ -1,7 +1,7 @@
 import { getLocalDate } from '@contract/japanTime';
 import type { RowType } from '@contract/ledger';
 import { localDateSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { idParamsSchema } from '../admin/fieldSchemas';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection, type Writer } from './firestore';
 import { readQuery } from './readDocuments';

@@ -1,5 +1,5 @@
 import { instantSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The fields of every record that operators manage. Records are deactivated, never deleted. */
 export const contentRecordSchema = z.object({

@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /**
  * A TTL policy needs a Timestamp, not an ISO string. Deletion can lag by a day or more, so a reader

@@ -6,7 +6,7 @@ import {
   type DocumentData,
   type DocumentReference,
 } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 const app = initializeApp();
 export const auth = getAuth(app);

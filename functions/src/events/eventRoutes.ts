@@ -1,5 +1,5 @@
 import { eventKindSchema } from '@contract/notices';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { AdminRoute } from '../admin/adminRoute';
 import { createContentRoutes } from '../admin/contentRoutes';

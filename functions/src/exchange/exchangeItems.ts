@@ -1,5 +1,5 @@
 import { exchangeItemSchema } from '@contract/exchange';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import { contentRecordSchema } from '../database/contentRecord';
 import { defineCollection } from '../database/firestore';

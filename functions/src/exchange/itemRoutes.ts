@@ -1,5 +1,5 @@
 import { itemKindSchema } from '@contract/exchange';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { createContentRoutes, type RecordChange } from '../admin/contentRoutes';

@@ -1,6 +1,6 @@
 import { orderStatusSchema } from '@contract/exchange';
 import { transactionNumberSchema } from '@contract/ledger';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';

@@ -1,5 +1,5 @@
 import { orderSchema } from '@contract/exchange';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection } from '../database/firestore';
 

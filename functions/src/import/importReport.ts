@@ -1,5 +1,5 @@
 import type { Locale } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { getRefusalText, type Refusal } from '../core/refusal';
 import { getWarningText } from './importWarnings';

@@ -1,5 +1,5 @@
 import type { Locale } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, RawResponse, type AdminRoute } from '../admin/adminRoute';
 import { getRefusalText, Refusal } from '../core/refusal';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { requireRecord } from '../admin/records';
 import { Refusal } from '../core/refusal';

@@ -1,5 +1,5 @@
 import type { Locale } from '@contract/primitives';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import { parseInput } from '../core/parseInput';
 import { Refusal } from '../core/refusal';

@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import type { AdminContext } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';

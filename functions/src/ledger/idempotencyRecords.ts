@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 import { instantSchema } from '@contract/primitives';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { Refusal } from '../core/refusal';
 import { defineCollection } from '../database/firestore';

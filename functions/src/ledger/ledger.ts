@@ -1,6 +1,6 @@
 import type { Wallet } from '@contract/ledger';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import type { Caller } from '../core/callContext';
 import { Refusal } from '../core/refusal';

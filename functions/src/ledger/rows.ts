@@ -1,5 +1,5 @@
 import { historyRowSchema } from '@contract/ledger';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection } from '../database/firestore';
 

@@ -1,6 +1,6 @@
 import { historyRowSchema, walletSchema } from '@contract/ledger';
 import { instantSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection, type Writer } from '../database/firestore';
 

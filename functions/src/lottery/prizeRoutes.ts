@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getTotalWeight, prizeTableSchema, type Prize } from '@contract/lottery';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';

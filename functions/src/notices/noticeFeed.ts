@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection } from '../database/firestore';
 import { noticeRecordSchema, publishedNotices, type NoticeRecord } from './notices';

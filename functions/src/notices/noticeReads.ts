@@ -1,6 +1,6 @@
 import type { NoticeSummary } from '@contract/notices';
 import { instantSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection } from '../database/firestore';
 import type { Feed, FeedEntry } from './noticeFeed';

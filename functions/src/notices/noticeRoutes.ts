@@ -1,5 +1,5 @@
 import { idSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { dateTimeSchema, idParamsSchema, mediaUrlSchema, nameSchema } from '../admin/fieldSchemas';

@@ -1,6 +1,6 @@
 import { senderTypeSchema } from '@contract/notices';
 import { instantSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { contentRecordSchema } from '../database/contentRecord';
 import { defineCollection } from '../database/firestore';

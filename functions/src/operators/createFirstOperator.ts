@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { emailSchema } from '@contract/textInput';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const USAGE = 'Usage: npm run create-first-operator -- --project <project id> --email <address>';
 

@@ -1,6 +1,6 @@
 import { idSchema } from '@contract/primitives';
 import { emailSchema, passwordSchema } from '@contract/textInput';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, RawResponse, type AdminRoute } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';

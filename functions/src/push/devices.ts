@@ -1,6 +1,6 @@
 import { localeSchema } from '@contract/primitives';
 import { pushRegistrationSchema } from '@contract/push';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection, firestore, type Writer } from '../database/firestore';
 

@@ -1,7 +1,7 @@
 import { instantSchema, localeSchema } from '@contract/primitives';
 import { pushCategorySchema } from '@contract/push';
 import { Timestamp } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { expirySchema } from '../database/expiry';
 import { defineCollection, type Writer } from '../database/firestore';

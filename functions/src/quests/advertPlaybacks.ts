@@ -1,6 +1,6 @@
 import { instantSchema } from '@contract/primitives';
 import { advertQuestSchema } from '@contract/quests';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { expirySchema } from '../database/expiry';
 import { defineCollection } from '../database/firestore';

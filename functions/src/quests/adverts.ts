@@ -1,5 +1,5 @@
 import { advertSchema } from '@contract/quests';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import { createCatalogCache } from '../database/catalogCache';
 import { contentRecordSchema } from '../database/contentRecord';

@@ -1,7 +1,7 @@
 import { getLocalDate } from '@contract/japanTime';
 import { questProgressSchema } from '@contract/quests';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection } from '../database/firestore';
 

@@ -1,5 +1,5 @@
 import { latitudeSchema, longitudeSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { AdminRoute } from '../admin/adminRoute';
 import { createContentRoutes } from '../admin/contentRoutes';

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 
 import type { Locale } from '@contract/primitives';
 import Papa from 'papaparse';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { RawResponse } from '../admin/adminRoute';
 

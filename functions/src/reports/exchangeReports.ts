@@ -1,5 +1,5 @@
 import { toJapanTime } from '@contract/japanTime';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { exchangeItemRecordSchema, exchangeItems } from '../exchange/exchangeItems';

@@ -1,6 +1,6 @@
 import { getStartOfLocalDate, toJapanTime } from '@contract/japanTime';
 import { localDateSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const FIRST_DATE = '2000-01-01';
 const LAST_DATE = '2999-12-31';

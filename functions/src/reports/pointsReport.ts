@@ -1,6 +1,6 @@
 import type { RowType } from '@contract/ledger';
 import type { Locale } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute, type RawResponse } from '../admin/adminRoute';
 import { firestore } from '../database/firestore';

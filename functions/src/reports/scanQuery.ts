@@ -1,5 +1,5 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 /**
  * Yields the documents of `query` as they arrive, without holding them in memory. Only the fields

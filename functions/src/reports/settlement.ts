@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { ledgerRows, ledgerRowSchema } from '../ledger/rows';
 import { shopRecordSchema, shops, type ShopRecord } from '../shops/shops';

@@ -1,6 +1,6 @@
 import { getLocalDate } from '@contract/japanTime';
 import type { Locale } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute, type RawResponse } from '../admin/adminRoute';
 import { idParamsSchema } from '../admin/fieldSchemas';

@@ -2,7 +2,7 @@ import { getLocalDate } from '@contract/japanTime';
 import { instantSchema, type Locale } from '@contract/primitives';
 import { answerSchema, isAnswerEmpty, questionSchema } from '@contract/surveys';
 import type { Answer, Question } from '@contract/surveys';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute, type RawResponse } from '../admin/adminRoute';
 import { idParamsSchema } from '../admin/fieldSchemas';

@@ -1,6 +1,6 @@
 import { computeCheckDigit, MEMBER_NUMBER_LENGTH } from '@contract/memberNumber';
 import type { Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { generateDigits } from '../core/random';
 import { Refusal } from '../core/refusal';

@@ -1,5 +1,5 @@
 import { instantSchema } from '@contract/primitives';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection } from '../database/firestore';
 

@@ -1,6 +1,6 @@
 import { latitudeSchema, longitudeSchema } from '@contract/primitives';
 import { genreSchema } from '@contract/shops';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { AdminRoute } from '../admin/adminRoute';
 import { createContentRoutes } from '../admin/contentRoutes';

@@ -1,6 +1,6 @@
 import { QR_TOKEN_LENGTH } from '@contract/payments';
 import { shopSchema } from '@contract/shops';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { generateDigits } from '../core/random';
 import { contentRecordSchema } from '../database/contentRecord';

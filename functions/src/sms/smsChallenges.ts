@@ -3,7 +3,7 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import { instantSchema } from '@contract/primitives';
 import { SMS_CODE_LENGTH, SMS_CODE_LIFETIME_MINUTES, type SmsPurpose } from '@contract/sms';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { CallContext } from '../core/callContext';
 import { expirySchema } from '../database/expiry';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { toJapanTime } from '@contract/japanTime';
 import type { SmsPurpose } from '@contract/sms';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { CallContext } from '../core/callContext';
 import { Refusal } from '../core/refusal';

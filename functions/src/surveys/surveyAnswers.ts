@@ -1,7 +1,7 @@
 import { instantSchema } from '@contract/primitives';
 import { answerSchema } from '@contract/surveys';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection } from '../database/firestore';
 

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { MAX_OPTION_COUNT, MAX_QUESTION_COUNT } from '@contract/surveys';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { AdminRoute } from '../admin/adminRoute';
 import { createContentRoutes, type RecordChange } from '../admin/contentRoutes';

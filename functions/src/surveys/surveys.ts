@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 import { instantSchema } from '@contract/primitives';
 import { questionSchema, type SurveySummary } from '@contract/surveys';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { Refusal } from '../core/refusal';
 import { contentRecordSchema } from '../database/contentRecord';

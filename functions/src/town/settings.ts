@@ -1,5 +1,5 @@
 import { townSchema } from '@contract/town';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCollection } from '../database/firestore';
 

@@ -1,7 +1,7 @@
 import { coordinatesSchema } from '@contract/primitives';
 import { emailSchema } from '@contract/textInput';
 import { getCountries } from 'libphonenumber-js/mobile';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';

@@ -60,11 +60,10 @@ it('reports rows without a wallet', async () => {
 
 it('stays balanced when a member pays between the scan of the rows and of the wallets', async () => {
   const shop = await createShop();
-  const { get } = Query.prototype;
-  jest.spyOn(Query.prototype, 'get').mockImplementationOnce(async function getThenPay() {
-    const rowSnapshot = await get.call(this);
+  const { stream } = Query.prototype;
+  jest.spyOn(Query.prototype, 'stream').mockImplementationOnce(async function* streamThenPay() {
+    yield* stream.call(this);
     await payShop(member, shop, 200);
-    return rowSnapshot;
   });
 
   expect(await reconcile()).toMatchObject({ isBalanced: true, rowCount: 1 });
