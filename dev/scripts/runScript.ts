@@ -42,6 +42,8 @@ export function startProcess(
   args: string[],
   options: ProcessOptions,
 ): RunningProcess {
+  // The cleanups have already run, so nothing would stop this process.
+  if (shutdown) throw new Error(`Cannot start ${command} while the script is ending`);
   const child = spawn(command, args, { ...options, env: { ...process.env, ...options.env } });
   const exitCode = new Promise<number | null>((resolve, reject) =>
     child.once('exit', resolve).once('error', reject),
