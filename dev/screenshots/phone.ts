@@ -2,8 +2,8 @@ import { I18n, type TranslateOptions } from 'i18n-js';
 import type { Locator, Page } from 'playwright-core';
 
 import type { RootStackParamList } from '@/navigation/routes';
-import en from '@/translations/en';
-import ja from '@/translations/ja';
+import en from '@/translations/en.json';
+import ja from '@/translations/ja.json';
 import type { Locale } from '@contract/primitives';
 import type { PushMessage } from '@services/pushService';
 

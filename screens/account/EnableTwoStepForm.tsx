@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import Button from '@/components/Button';
 import FormIntro from '@/components/FormIntro';

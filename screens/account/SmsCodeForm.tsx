@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import Banner from '@/components/Banner';
 import Button from '@/components/Button';

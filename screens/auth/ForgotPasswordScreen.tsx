@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';

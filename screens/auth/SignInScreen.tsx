@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import Button from '@/components/Button';
 import FormTextField from '@/components/FormTextField';

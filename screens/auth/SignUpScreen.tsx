@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import Button from '@/components/Button';
 import FormIntro from '@/components/FormIntro';

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { PermissionState } from '../permissions';
 import type { PushMessage, PushService } from '../pushService';

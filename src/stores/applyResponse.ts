@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as z from 'zod';
 import { shallow } from 'zustand/shallow';
 
 import type { CallableName } from '@contract/callables';

@@ -2,8 +2,8 @@ import { I18n } from 'i18n-js';
 
 import type { Locale } from '@contract/primitives';
 
-import en from './en';
-import ja from './ja';
+import en from './en.json';
+import ja from './ja.json';
 
 /** English gives a text both forms where it depends on the `count` value. */
 type PluralForms = { one: string; other: string };

@@ -1,5 +1,5 @@
-import en from '@/translations/en';
-import ja from '@/translations/ja';
+import en from '@/translations/en.json';
+import ja from '@/translations/ja.json';
 import { translators } from '@/translations/translate';
 
 /** Maps each key to its text. Plural forms count as one text, the `other` form. */

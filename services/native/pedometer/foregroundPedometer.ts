@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Pedometer } from 'expo-sensors';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { PedometerService } from '../../pedometerService';
 import { sensorPermission } from './sensorPermission';
