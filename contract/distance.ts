@@ -1,10 +1,10 @@
-import { getDistance } from 'geolib';
+import haversineDistance from 'haversine-distance';
 
 import type { Coordinates } from './primitives';
 
 /** The great-circle distance, rounded to a whole metre. */
 export function getDistanceM(from: Coordinates, to: Coordinates): number {
-  return getDistance({ lat: from.lat, lng: from.lng }, { lat: to.lat, lng: to.lng });
+  return Math.round(haversineDistance(from, to));
 }
 
 /** `350 m` or `1.2 km`, in both languages. */
