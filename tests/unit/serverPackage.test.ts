@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import functionsLock from '../../functions/package-lock.json';
 import functionsPackage from '../../functions/package.json';
 
 test.each(Object.entries(functionsPackage.dependencies))(
@@ -10,3 +11,7 @@ test.each(Object.entries(functionsPackage.dependencies))(
     expect(deployedVersion).toBe(installedPackage.version);
   },
 );
+
+it('locks the same dependencies that the deployment declares', () => {
+  expect(functionsLock.packages[''].dependencies).toEqual(functionsPackage.dependencies);
+});
