@@ -8,7 +8,7 @@ import { enterSession, leaveSession, signInWithPassword } from './authService';
 import type { FirebaseClients } from './firebaseClients';
 
 /** Signs the session's own member in on the password client. */
-export function reauthenticate(clients: FirebaseClients, password: string): Promise<void> {
+export function reauthenticateMember(clients: FirebaseClients, password: string): Promise<void> {
   const email = clients.session.auth.currentUser?.email ?? '';
   return signInWithPassword(clients, { email, password });
 }

@@ -5,7 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSessionStore } from '@/contexts/SessionContext';
 import { useTranslation } from '@/hooks/useTranslation';
 import { playHaptic } from '@/utils/haptics';
-import { reauthenticate } from '@services/accountService';
+import { reauthenticateMember } from '@services/accountService';
 import { getAuthErrorReason } from '@services/authErrors';
 import { startSession } from '@services/authService';
 
@@ -59,7 +59,7 @@ export function useReauthentication({
   const passwordStep = useMutation({
     mutationFn: async (password: string) => {
       completion.reset();
-      await reauthenticate(firebase, password);
+      await reauthenticateMember(firebase, password);
       const response = await startSession(firebase, locale);
       if ('customToken' in response) await completion.mutateAsync(response.customToken);
       else setPhoneLastDigits(response.phoneLastDigits);

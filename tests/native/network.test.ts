@@ -11,7 +11,7 @@ const NO_CONNECTION = { type: 'none', isConnected: false };
 
 const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Unexpected probe'));
 
-async function subscribe(nativeState) {
+async function subscribeListener(nativeState) {
   nativeModule.getCurrentState.mockResolvedValue(nativeState);
   const network = createNativeNetwork();
   const listener = jest.fn();
@@ -21,25 +21,25 @@ async function subscribe(nativeState) {
 }
 
 test('is online when connected with unknown reachability', async () => {
-  const { listener } = await subscribe(WIFI);
+  const { listener } = await subscribeListener(WIFI);
 
   expect(listener).not.toHaveBeenCalledWith(false);
 });
 
 test('is online while the connection is unknown', async () => {
-  const { listener } = await subscribe({ type: 'unknown', isConnected: null });
+  const { listener } = await subscribeListener({ type: 'unknown', isConnected: null });
 
   expect(listener).not.toHaveBeenCalledWith(false);
 });
 
 test('sends no probe', async () => {
-  await subscribe(WIFI);
+  await subscribeListener(WIFI);
 
   expect(fetchSpy).not.toHaveBeenCalled();
 });
 
 test('reports a lost connection', async () => {
-  const { listener } = await subscribe(WIFI);
+  const { listener } = await subscribeListener(WIFI);
 
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', NO_CONNECTION);
 
@@ -47,7 +47,7 @@ test('reports a lost connection', async () => {
 });
 
 test('finds a restored connection on refresh', async () => {
-  const { network, listener } = await subscribe(NO_CONNECTION);
+  const { network, listener } = await subscribeListener(NO_CONNECTION);
   nativeModule.getCurrentState.mockResolvedValue(WIFI);
 
   await network.refresh();
@@ -56,7 +56,7 @@ test('finds a restored connection on refresh', async () => {
 });
 
 test('finds a connection that was restored while the app was in the background', async () => {
-  const { listener } = await subscribe(NO_CONNECTION);
+  const { listener } = await subscribeListener(NO_CONNECTION);
   const [, handleAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
   nativeModule.getCurrentState.mockResolvedValue(WIFI);
 

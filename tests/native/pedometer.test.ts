@@ -138,7 +138,7 @@ if (Platform.OS === 'android') {
   });
 
   describe('without Health Connect', () => {
-    async function walk(...sensorTotals) {
+    async function emitSensorTotals(...sensorTotals) {
       const pedometer = createNativePedometer();
       await pedometer.getStepCount(TODAY);
       emitSensorTotals(...sensorTotals);
@@ -150,21 +150,21 @@ if (Platform.OS === 'android') {
     });
 
     test("counts the steps after the sensor's first report", async () => {
-      const pedometer = await walk(1, 21, 51);
+      const pedometer = await emitSensorTotals(1, 21, 51);
 
       expect(await pedometer.getStepCount(TODAY)).toBe(50);
     });
 
     test("keeps the day's count across a restart", async () => {
-      await walk(1, 51);
+      await emitSensorTotals(1, 51);
 
-      const restartedPedometer = await walk(1, 11);
+      const restartedPedometer = await emitSensorTotals(1, 11);
 
       expect(await restartedPedometer.getStepCount(TODAY)).toBe(60);
     });
 
     test('starts from zero on the next day', async () => {
-      const pedometer = await walk(1, 51);
+      const pedometer = await emitSensorTotals(1, 51);
 
       expect(await pedometer.getStepCount('2027-01-11')).toBe(0);
     });

@@ -38,7 +38,7 @@ function setLaunchTap(response) {
   Notifications.clearLastNotificationResponse.mockImplementation(() => setLaunchTap(null));
 }
 
-function subscribe() {
+function subscribeListener() {
   const listener = jest.fn();
   const unsubscribe = nativePush.onMessage(listener);
   const [receive] = Notifications.addNotificationReceivedListener.mock.lastCall;
@@ -94,7 +94,7 @@ test('neither registers nor prompts without the permission', async () => {
 });
 
 test('delivers a message that arrives while the app is open', () => {
-  const { listener, receive } = subscribe();
+  const { listener, receive } = subscribeListener();
 
   receive(buildNotification({ link: LINK }));
 
@@ -102,7 +102,7 @@ test('delivers a message that arrives while the app is open', () => {
 });
 
 test('delivers a tap', () => {
-  const { listener, tap } = subscribe();
+  const { listener, tap } = subscribeListener();
 
   tap({ notification: buildNotification({ link: LINK }) });
 
@@ -110,7 +110,7 @@ test('delivers a tap', () => {
 });
 
 test('ignores a link that is not text', () => {
-  const { listener, receive } = subscribe();
+  const { listener, receive } = subscribeListener();
 
   receive(buildNotification({ link: 7 }));
 
@@ -120,8 +120,8 @@ test('ignores a link that is not text', () => {
 test('delivers the tap that launched the app to the first subscriber only', () => {
   setLaunchTap({ notification: buildNotification({ link: LINK }) });
 
-  const first = subscribe();
-  const second = subscribe();
+  const first = subscribeListener();
+  const second = subscribeListener();
 
   expect(first.listener.mock.calls).toEqual([[{ ...TEXT, link: LINK, wasTapped: true }]]);
   expect(second.listener).not.toHaveBeenCalled();

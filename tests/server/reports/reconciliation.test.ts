@@ -9,7 +9,7 @@ import { readRows } from '../../support/serverLedger';
 
 let member;
 
-function reconcile() {
+function getReconciliation() {
   return callAsTown('GET', '/v1/reports/reconciliation');
 }
 
@@ -23,7 +23,7 @@ it('finds every wallet equal to its rows', async () => {
   await createMember();
   await payShop(member, await createShop(), 200);
 
-  expect(await reconcile()).toEqual({
+  expect(await getReconciliation()).toEqual({
     isBalanced: true,
     walletCount: 2,
     rowCount: 2,
@@ -38,7 +38,7 @@ it.each([{ points: 501 }, { points: -1 }, { keys: 1 }])(
     await wallets.doc(member.uid).update(changes);
     const rows = { points: 500, keys: 0, rowCount: 1 };
 
-    expect(await reconcile()).toMatchObject({
+    expect(await getReconciliation()).toMatchObject({
       isBalanced: false,
       mismatches: [{ memberId: member.uid, wallet: { ...rows, ...changes }, rows }],
     });
@@ -49,13 +49,17 @@ it('reports a missing row', async () => {
   const [row] = await readRows(member);
   await ledgerRows.doc(row.transactionNumber).delete();
 
-  expect((await reconcile()).mismatches).toMatchObject([{ rows: { points: 0, rowCount: 0 } }]);
+  expect((await getReconciliation()).mismatches).toMatchObject([
+    { rows: { points: 0, rowCount: 0 } },
+  ]);
 });
 
 it('reports rows without a wallet', async () => {
   await wallets.doc(member.uid).delete();
 
-  expect((await reconcile()).mismatches).toMatchObject([{ memberId: member.uid, wallet: null }]);
+  expect((await getReconciliation()).mismatches).toMatchObject([
+    { memberId: member.uid, wallet: null },
+  ]);
 });
 
 it('stays balanced when a member pays between the scan of the rows and of the wallets', async () => {
@@ -66,6 +70,6 @@ it('stays balanced when a member pays between the scan of the rows and of the wa
     await payShop(member, shop, 200);
   });
 
-  expect(await reconcile()).toMatchObject({ isBalanced: true, rowCount: 1 });
+  expect(await getReconciliation()).toMatchObject({ isBalanced: true, rowCount: 1 });
   expect(await readRows(member)).toHaveLength(2);
 });

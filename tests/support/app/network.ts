@@ -97,7 +97,7 @@ function addFault(name: string, fault: Fault, { times = Infinity }: FaultOptions
   faults.set(name, { fault, remainingCount: times });
 }
 
-function hold(name: string, stage: 'request' | 'response') {
+function holdCall(name: string, stage: 'request' | 'response') {
   let release;
   const released = new Promise((resolve) => (release = resolve));
   let finish;
@@ -147,9 +147,9 @@ export const network = {
     addFault(name, async () => Response.json({ error }, { status }), options);
   },
   /** Holds the next request before it reaches the server. */
-  holdRequest: (name: CallableName) => hold(name, 'request'),
+  holdRequest: (name: CallableName) => holdCall(name, 'request'),
   /** Lets the server handle the next request, and holds its response. */
-  holdResponse: (name: CallableName) => hold(name, 'response'),
+  holdResponse: (name: CallableName) => holdCall(name, 'response'),
   restore(name: CallableName) {
     faults.delete(name);
   },
