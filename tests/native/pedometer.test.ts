@@ -138,7 +138,7 @@ if (Platform.OS === 'android') {
   });
 
   describe('without Health Connect', () => {
-    async function emitSensorTotals(...sensorTotals) {
+    async function countSensorSteps(...sensorTotals) {
       const pedometer = createNativePedometer();
       await pedometer.getStepCount(TODAY);
       emitSensorTotals(...sensorTotals);
@@ -150,21 +150,21 @@ if (Platform.OS === 'android') {
     });
 
     test("counts the steps after the sensor's first report", async () => {
-      const pedometer = await emitSensorTotals(1, 21, 51);
+      const pedometer = await countSensorSteps(1, 21, 51);
 
       expect(await pedometer.getStepCount(TODAY)).toBe(50);
     });
 
     test("keeps the day's count across a restart", async () => {
-      await emitSensorTotals(1, 51);
+      await countSensorSteps(1, 51);
 
-      const restartedPedometer = await emitSensorTotals(1, 11);
+      const restartedPedometer = await countSensorSteps(1, 11);
 
       expect(await restartedPedometer.getStepCount(TODAY)).toBe(60);
     });
 
     test('starts from zero on the next day', async () => {
-      const pedometer = await emitSensorTotals(1, 51);
+      const pedometer = await countSensorSteps(1, 51);
 
       expect(await pedometer.getStepCount('2027-01-11')).toBe(0);
     });
