@@ -27,7 +27,11 @@ export async function runScenario(
   const { locale, textScale, colorScheme, viewport } = variants[0];
   const page = await browser.newPage({ locale, colorScheme, viewport, deviceScaleFactor: 2 });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  page.on('pageerror', (error) => result.errors.push(`Uncaught in the page: ${error.message}`));
+  page.on('pageerror', ({ message }) => {
+    // expo-video's web player leaves this rejection unhandled when an advert pauses while loading.
+    if (message.startsWith('The play() request was interrupted')) return;
+    result.errors.push(`Uncaught in the page: ${message}`);
+  });
 
   let currentVariant = variants[0];
   async function applyVariant(variant: Variant): Promise<void> {
