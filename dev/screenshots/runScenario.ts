@@ -8,6 +8,7 @@ import type { Variant } from './variants';
 
 const ACTION_TIMEOUT_MS = 20_000;
 const RELAYOUT_DURATION_MS = 300;
+const IDLE_TIMEOUT_MS = 1500;
 
 export type Scenario = { area: string; name: string; run: Scenarios[string] };
 type Environment = { browser: Browser; appUrl: string; town: DemoTown };
@@ -40,6 +41,11 @@ export async function runScenario(
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await page.setViewportSize(variant.viewport);
     await page.waitForTimeout(RELAYOUT_DURATION_MS);
+    // On a busy machine, React may still be rendering the new theme.
+    await page.evaluate(
+      (timeout) => new Promise((resolve) => requestIdleCallback(resolve, { timeout })),
+      IDLE_TIMEOUT_MS,
+    );
   }
 
   async function saveScreenshots(captureName?: string): Promise<void> {
