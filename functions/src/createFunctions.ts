@@ -1,8 +1,9 @@
 import { FUNCTIONS_REGION } from '@contract/callables';
 import type { Express } from 'express';
-import { onCall, onRequest, type HttpsFunction } from 'firebase-functions/v2/https';
+import { onRequest, type HttpsFunction } from 'firebase-functions/v2/https';
 import type { GlobalOptions } from 'firebase-functions/v2/options';
 
+import { createCallable } from './core/createCallable';
 import type { Dependencies, DeploymentOptions } from './core/dependencies';
 import { dispatchCall } from './core/dispatchCall';
 import { memberHandlers, type MemberCallableName } from './memberHandlers';
@@ -38,7 +39,7 @@ function createMemberFunction<Name extends MemberCallableName>(
   deployment: DeploymentOptions,
 ): HttpsFunction {
   const group = DEPLOYMENT_GROUPS[name];
-  return onCall({ ...DEFAULT_OPTIONS, ...(group && deployment[group]) }, (request) =>
+  return createCallable({ ...DEFAULT_OPTIONS, ...(group && deployment[group]) }, (request) =>
     dispatchCall(name, memberHandlers[name], request, dependencies),
   );
 }
@@ -62,7 +63,7 @@ export function createFunctions(
     ...Object.fromEntries(
       names.map((name) => [name, createMemberFunction(name, dependencies, deployment)]),
     ),
-    getTown: onCall(DEFAULT_OPTIONS, getTown),
+    getTown: createCallable(DEFAULT_OPTIONS, getTown),
     handleAdminRequest: createAdminFunction(dependencies),
     ...createPushFunctions(dependencies, { ...DEFAULT_OPTIONS, ...deployment.push }),
   };

@@ -95,14 +95,18 @@ async function createCall(name) {
   return { caller, request: { locale: 'ja', ...request } };
 }
 
-async function getStatus(caller, name, data) {
+async function getStatusOfJson(caller, name, dataJson) {
   const response = await fetch(`${addresses.functions}/${name}`, {
     method: 'POST',
     headers: { ...getAuthorizationHeader(caller), 'Content-Type': 'application/json' },
-    body: JSON.stringify({ data: data ?? null }),
+    body: `{"data":${dataJson}}`,
   });
   await response.arrayBuffer();
   return response.status;
+}
+
+function getStatus(caller, name, data) {
+  return getStatusOfJson(caller, name, JSON.stringify(data ?? null));
 }
 
 /** With one key throughout, every request after the first success would stop at the key check. */
@@ -126,5 +130,14 @@ describe.each(Object.keys(callables))('%s', (name) => {
     });
 
     await fc.assert(property, FUZZ_PARAMETERS);
+  });
+});
+
+describe.each(['createPayment', 'getTown'])('the decoding of a request to %s', (name) => {
+  it.each([
+    ['an unknown @type', '{"amount":{"@type":"unknown"}}'],
+    ['100,000 levels of arrays', '['.repeat(100_000) + ']'.repeat(100_000)],
+  ])('refuses %s', async (_description, dataJson) => {
+    expect(await getStatusOfJson(await createMember(), name, dataJson)).toBe(400);
   });
 });
