@@ -1,5 +1,6 @@
 import type { RowType } from '@contract/ledger';
 import type { Locale } from '@contract/primitives';
+import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute, type RawResponse } from '../admin/adminRoute';
@@ -7,7 +8,9 @@ import { firestore } from '../database/firestore';
 import { ledgerRows } from '../ledger/rows';
 import { createCsvResponse, formatSchema } from './csv';
 import { periodSchema, type Period } from './period';
-import { filterByPeriod, ISSUE_ROW_TYPES, sumRows } from './rowQueries';
+import { filterByPeriod, ISSUE_ROW_TYPES, sumRows, type RowQuery } from './rowQueries';
+
+const SPENDING_ROW_TYPES = ['payment', 'exchange', 'support', 'goods'] as const;
 
 const pointsReportSchema = z.object({
   openingPoints: z.int().describe('The points in all wallets before the period'),
@@ -34,48 +37,39 @@ const pointsReportSchema = z.object({
 });
 type PointsReport = z.infer<typeof pointsReportSchema>;
 
-function addTotal<Key extends string>(sums: Record<Key, number>): Record<Key | 'total', number> {
-  return { ...sums, total: Object.values<number>(sums).reduce((sum, value) => sum + value) };
+async function sumTypes<Type extends RowType>(
+  types: readonly Type[],
+  query: RowQuery,
+  transaction: Transaction,
+): Promise<Record<Type | 'total', number>> {
+  const entries: [string, number][] = [];
+  for (const type of types) {
+    const { amount } = await sumRows(query.where('type', '==', type), transaction);
+    entries.push([type, Math.abs(amount)]);
+  }
+  const total = entries.reduce((sum, [, points]) => sum + points, 0);
+  return Object.fromEntries([...entries, ['total', total]]);
 }
 
-/** All sums come from one snapshot, so they add up while members keep paying. */
-function readPointsReport(period: Period): Promise<PointsReport> {
+/**
+ * All sums come from one snapshot, so they add up while members keep paying. Each can cover the
+ * whole ledger, so they run one at a time.
+ */
+async function readPointsReport(period: Period, transaction: Transaction): Promise<PointsReport> {
+  const sumAmounts = async (query: RowQuery) =>
+    Math.abs((await sumRows(query, transaction)).amount);
   const pointRows = ledgerRows.where('currency', '==', 'points');
-  return firestore.runTransaction(
-    async (transaction) => {
-      async function sumTypes<Type extends RowType>(
-        ...types: Type[]
-      ): Promise<Record<Type, number>> {
-        const entries = types.map(async (type) => {
-          const rows = filterByPeriod(pointRows.where('type', '==', type), period);
-          return [type, Math.abs((await sumRows(rows, transaction)).amount)];
-        });
-        return Object.fromEntries(await Promise.all(entries));
-      }
-      const adjustments = filterByPeriod(pointRows.where('type', '==', 'adjustment'), period);
-      const [opening, closing, issued, spent, { refund }, corrected, forfeited] = await Promise.all(
-        [
-          sumRows(pointRows.where('localDate', '<', period.from), transaction),
-          sumRows(pointRows.where('localDate', '<=', period.to), transaction),
-          sumTypes(...ISSUE_ROW_TYPES),
-          sumTypes('payment', 'exchange', 'support', 'goods'),
-          sumTypes('refund'),
-          sumRows(adjustments.where('actorType', '==', 'operator'), transaction),
-          sumRows(adjustments.where('actorType', '==', 'member'), transaction),
-        ],
-      );
-      return {
-        openingPoints: opening.amount,
-        issued: addTotal(issued),
-        spent: addTotal(spent),
-        refundedPoints: refund,
-        correctedPoints: Math.abs(corrected.amount),
-        forfeitedPoints: Math.abs(forfeited.amount),
-        outstandingPoints: closing.amount,
-      };
-    },
-    { readOnly: true },
-  );
+  const periodRows = filterByPeriod(pointRows, period);
+  const adjustments = periodRows.where('type', '==', 'adjustment');
+  return {
+    openingPoints: await sumAmounts(pointRows.where('localDate', '<', period.from)),
+    issued: await sumTypes(ISSUE_ROW_TYPES, periodRows, transaction),
+    spent: await sumTypes(SPENDING_ROW_TYPES, periodRows, transaction),
+    refundedPoints: await sumAmounts(periodRows.where('type', '==', 'refund')),
+    correctedPoints: await sumAmounts(adjustments.where('actorType', '==', 'operator')),
+    forfeitedPoints: await sumAmounts(adjustments.where('actorType', '==', 'member')),
+    outstandingPoints: await sumAmounts(pointRows.where('localDate', '<=', period.to)),
+  };
 }
 
 /** Debits are negative, so that the lines above the last one add up to it. */
@@ -113,7 +107,10 @@ export const pointsReportRoute: AdminRoute = defineAdminRoute({
   query: periodSchema.safeExtend({ format: formatSchema }),
   response: pointsReportSchema,
   async handle({ query, locale }) {
-    const report = await readPointsReport(query);
+    const report = await firestore.runTransaction(
+      (transaction) => readPointsReport(query, transaction),
+      { readOnly: true },
+    );
     return query.format === 'csv' ? createPointsCsv(report, locale) : report;
   },
 });
