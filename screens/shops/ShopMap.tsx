@@ -14,6 +14,7 @@ import SelectedShops from './SelectedShops';
 import {
   createClusterIndex,
   getExpansionRegion,
+  getZoom,
   listClusterShops,
   listPins,
   type Cluster,
@@ -27,10 +28,11 @@ export default function ShopMap({ shops }: ShopMapProps): ReactElement {
   const { colorScheme } = useTheme();
   const { MapView } = useServices().map;
   const { width } = useWindowDimensions();
-  const index = useMemo(() => createClusterIndex(shops), [shops]);
   const [target, setTarget] = useState(() => ({ region: getBoundingRegion(shops), moveId: 0 }));
   const [visibleRegion, setVisibleRegion] = useState(target.region);
   const [selectedShops, setSelectedShops] = useState<Shop[]>([]);
+  const zoom = getZoom(visibleRegion, width);
+  const index = useMemo(() => createClusterIndex(shops, zoom), [shops, zoom]);
 
   // A new filter result is brought into view without mounting the native map again.
   const [framedShops, setFramedShops] = useState(shops);
@@ -41,8 +43,9 @@ export default function ShopMap({ shops }: ShopMapProps): ReactElement {
   }
 
   const handleClusterPress = (cluster: Cluster) => {
-    const region = getExpansionRegion(index, cluster, width);
-    setSelectedShops(region ? [] : listClusterShops(index, cluster));
+    const clusterShops = listClusterShops(index, cluster);
+    const region = getExpansionRegion(clusterShops, cluster, zoom, width);
+    setSelectedShops(region ? [] : clusterShops);
     if (region) setTarget({ region, moveId: target.moveId + 1 });
   };
 
@@ -70,7 +73,7 @@ export default function ShopMap({ shops }: ShopMapProps): ReactElement {
     };
   };
 
-  const markers = listPins(index, visibleRegion, width).map((pin) =>
+  const markers = listPins(index, visibleRegion, zoom).map((pin) =>
     'clusterId' in pin ? createClusterMarker(pin) : createShopMarker(pin),
   );
 

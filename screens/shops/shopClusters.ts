@@ -11,15 +11,23 @@ export type Cluster = Coordinates & { clusterId: number; shopCount: number };
 // At zoom level 0 the world is one tile wide, and each level doubles it.
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 46;
+const WORLD_BOUNDS: [number, number, number, number] = [-180, -90, 180, 90];
 
 /** Shops that still overlap at this level share a building, and zooming cannot separate them. */
 const MAX_ZOOM = 18;
 
-export function createClusterIndex(shops: Shop[]): ClusterIndex {
+export function getZoom({ lngDelta }: MapRegion, mapWidth: number): number {
+  const zoom = Math.floor(Math.log2((360 / lngDelta) * (mapWidth / TILE_SIZE)));
+  return Math.max(0, Math.min(zoom, MAX_ZOOM));
+}
+
+/** Clusters for one zoom level only: building every level takes longer than a frame. */
+export function createClusterIndex(shops: Shop[], zoom: number): ClusterIndex {
   const index: ClusterIndex = new Supercluster({
     extent: TILE_SIZE,
     radius: CLUSTER_RADIUS,
-    maxZoom: MAX_ZOOM,
+    minZoom: zoom,
+    maxZoom: zoom,
   });
   return index.load(
     shops.map((shop) => ({
@@ -31,19 +39,10 @@ export function createClusterIndex(shops: Shop[]): ClusterIndex {
 }
 
 /** The clusters and single shops in `region`, and half a screen around it for panning. */
-export function listPins(
-  index: ClusterIndex,
-  region: MapRegion,
-  mapWidth: number,
-): (Cluster | Shop)[] {
+export function listPins(index: ClusterIndex, region: MapRegion, zoom: number): (Cluster | Shop)[] {
   const { lat, lng, latDelta, lngDelta } = region;
-  const zoom = Math.log2((360 / lngDelta) * (mapWidth / TILE_SIZE));
-
   return index
-    .getClusters(
-      [lng - lngDelta, lat - latDelta, lng + lngDelta, lat + latDelta],
-      Math.min(Math.floor(zoom), MAX_ZOOM),
-    )
+    .getClusters([lng - lngDelta, lat - latDelta, lng + lngDelta, lat + latDelta], zoom)
     .map(({ properties, geometry }) => {
       if (!('cluster' in properties)) return properties.shop;
       const [clusterLng = lng, clusterLat = lat] = geometry.coordinates;
@@ -60,16 +59,19 @@ export function listClusterShops(index: ClusterIndex, { clusterId, shopCount }: 
   return index.getLeaves(clusterId, shopCount).map(({ properties }) => properties.shop);
 }
 
-/** The region in which `cluster` splits, or null if it never does. */
+/** The region around `center` in which a cluster's `shops` split, or null if they never do. */
 export function getExpansionRegion(
-  index: ClusterIndex,
-  cluster: Cluster,
+  shops: Shop[],
+  center: Coordinates,
+  currentZoom: number,
   mapWidth: number,
 ): MapRegion | null {
-  const zoom = index.getClusterExpansionZoom(cluster.clusterId);
-  if (zoom > MAX_ZOOM) return null;
-  // Half a level further in, so that the region that the map reports cannot round down a level.
-  const lngDelta = (360 / 2 ** (zoom + 0.5)) * (mapWidth / TILE_SIZE);
-  // A map fits both spans, so a small `latDelta` lets the width decide the zoom level.
-  return { lat: cluster.lat, lng: cluster.lng, lngDelta, latDelta: lngDelta / 4 };
+  for (let zoom = currentZoom + 1; zoom <= MAX_ZOOM; zoom += 1) {
+    if (createClusterIndex(shops, zoom).getClusters(WORLD_BOUNDS, zoom).length === 1) continue;
+    // Half a level further in, so that the region that the map reports cannot round down a level.
+    const lngDelta = (360 / 2 ** (zoom + 0.5)) * (mapWidth / TILE_SIZE);
+    // A map fits both spans, so a small `latDelta` lets the width decide the zoom level.
+    return { lat: center.lat, lng: center.lng, lngDelta, latDelta: lngDelta / 4 };
+  }
+  return null;
 }

@@ -1,8 +1,14 @@
 import { getBoundingRegion } from '@/utils/getBoundingRegion';
-import { createClusterIndex, getExpansionRegion, listPins } from '@screens/shops/shopClusters';
+import {
+  createClusterIndex,
+  getExpansionRegion,
+  getZoom,
+  listPins,
+} from '@screens/shops/shopClusters';
 
 const MAP_WIDTH = 390;
 const TOWN_REGION = { lat: 36, lng: 138, latDelta: 0.1, lngDelta: 0.1 };
+const TOWN_ZOOM = getZoom(TOWN_REGION, MAP_WIDTH);
 
 /** Shops about 100 m apart, in rows of 60. */
 function createShopGrid(shopCount) {
@@ -13,33 +19,40 @@ function createShopGrid(shopCount) {
   }));
 }
 
-function listAllPins(shops) {
-  return listPins(createClusterIndex(shops), getBoundingRegion(shops), MAP_WIDTH);
+function listPinsIn(shops, region = getBoundingRegion(shops)) {
+  const zoom = getZoom(region, MAP_WIDTH);
+  return listPins(createClusterIndex(shops, zoom), region, zoom);
 }
 
 it('draws 3,000 shops with fewer than 100 pins', () => {
-  expect(listAllPins(createShopGrid(3000)).length).toBeLessThan(100);
+  expect(listPinsIn(createShopGrid(3000)).length).toBeLessThan(100);
 });
 
 it('counts every shop in exactly one pin', () => {
-  const pins = listAllPins(createShopGrid(3000));
+  const pins = listPinsIn(createShopGrid(3000));
 
   expect(pins.reduce((total, pin) => total + (pin.shopCount ?? 1), 0)).toBe(3000);
 });
 
 it('leaves out the shops far outside the region', () => {
   const nearShop = { id: 'near', lat: 36, lng: 138 };
-  const index = createClusterIndex([nearShop, { id: 'far', lat: 37, lng: 138 }]);
+  const farShop = { id: 'far', lat: 37, lng: 138 };
 
-  expect(listPins(index, TOWN_REGION, MAP_WIDTH)).toEqual([nearShop]);
+  expect(listPinsIn([nearShop, farShop], TOWN_REGION)).toEqual([nearShop]);
 });
 
 it('splits a cluster in its expansion region', () => {
   const shops = createShopGrid(2);
-  const index = createClusterIndex(shops);
-  const [cluster] = listPins(index, TOWN_REGION, MAP_WIDTH);
+  const [cluster] = listPinsIn(shops, TOWN_REGION);
 
-  const region = getExpansionRegion(index, cluster, MAP_WIDTH);
+  const region = getExpansionRegion(shops, cluster, TOWN_ZOOM, MAP_WIDTH);
 
-  expect(listPins(index, region, MAP_WIDTH)).toEqual(shops);
+  expect(listPinsIn(shops, region)).toEqual(shops);
+});
+
+it('has no expansion region for shops in one building', () => {
+  const building = { lat: 36, lng: 138 };
+  const shops = ['first', 'second'].map((id) => ({ id, ...building }));
+
+  expect(getExpansionRegion(shops, building, TOWN_ZOOM, MAP_WIDTH)).toBeNull();
 });
