@@ -18,10 +18,10 @@ import { lotteryRoutes } from './lottery/routes';
 import { menuRoutes } from './menu/routes';
 import PushListener from './notices/PushListener';
 import { noticeRoutes } from './notices/routes';
-import PendingRequestDialog from './pay/PendingRequestDialog';
 import { payRoutes } from './pay/routes';
 import { questRoutes } from './quests/routes';
 import { shopRoutes } from './shops/routes';
+import PendingRequestDialog from './spending/PendingRequestDialog';
 import { surveyRoutes } from './surveys/routes';
 import TabNavigator from './tabs/TabNavigator';
 

@@ -5,18 +5,19 @@ import * as z from 'zod';
 import Button from '@/components/Button';
 import DiscardGuard from '@/components/DiscardGuard';
 import FormIntro from '@/components/FormIntro';
-import FormTextField from '@/components/FormTextField';
 import Screen from '@/components/Screen';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { createZodResolver } from '@/utils/createZodResolver';
 import { showToast } from '@/utils/toast';
-import { MIN_PASSWORD_LENGTH, passwordSchema } from '@contract/textInput';
+import { passwordSchema } from '@contract/textInput';
 import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
+import CurrentPasswordField from '@screens/auth/CurrentPasswordField';
+import NewPasswordField from '@screens/auth/NewPasswordField';
+import SignInCodeForm from '@screens/auth/SignInCodeForm';
 import { changePassword } from '@services/accountService';
 
-import SignInCodeForm from './SignInCodeForm';
 import { useReauthentication } from './useReauthentication';
 
 const passwordChangeSchema = z.object({
@@ -47,7 +48,9 @@ export default function ChangePasswordScreen({
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);
 
-  const handleChange = handleSubmit(({ currentPassword }) => submitPassword(currentPassword));
+  const handleChangePassword = handleSubmit(({ currentPassword }) =>
+    submitPassword(currentPassword),
+  );
 
   return (
     <Screen title={t('account.password.title')}>
@@ -61,36 +64,30 @@ export default function ChangePasswordScreen({
             title={t('account.password.introTitle')}
             message={t('account.password.introMessage')}
           />
-          <FormTextField
+          <CurrentPasswordField
             control={control}
             name="currentPassword"
             label={t('account.password.current')}
-            invalidMessage={t('auth.signIn.passwordMissing')}
-            icon="lock-closed-outline"
-            isPassword
-            autoComplete="current-password"
             returnKeyType="next"
+            submitBehavior="submit"
             onSubmitEditing={() => setFocus('newPassword')}
           />
-          <FormTextField
+          <NewPasswordField
             control={control}
             name="newPassword"
             label={t('account.password.new')}
-            hint={t('auth.signUp.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-            invalidMessage={t('auth.signUp.passwordInvalid', {
-              min: MIN_PASSWORD_LENGTH,
-              max: String(passwordSchema.maxLength),
-            })}
             icon="key-outline"
-            isPassword
-            editable={!isPending}
-            autoComplete="new-password"
-            passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
+            // `onAuthenticated` reads the value later, without validating it again.
+            readOnly={isPending}
             returnKeyType="go"
-            onSubmitEditing={() => handleChange()}
+            onSubmitEditing={() => handleChangePassword()}
           />
           {error && <AuthErrorBanner error={error} />}
-          <Button label={t('account.password.submit')} isBusy={isPending} onPress={handleChange} />
+          <Button
+            label={t('account.password.submit')}
+            isBusy={isPending}
+            onPress={handleChangePassword}
+          />
         </>
       )}
     </Screen>

@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import Button from '@/components/Button';
-import FormTextField from '@/components/FormTextField';
 import QueryView from '@/components/QueryView';
 import Screen from '@/components/Screen';
 import SkeletonList from '@/components/SkeletonList';
@@ -12,11 +11,12 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { createZodResolver } from '@/utils/createZodResolver';
 import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
+import CurrentPasswordField from '@screens/auth/CurrentPasswordField';
+import SignInCodeForm from '@screens/auth/SignInCodeForm';
 import { enterSession } from '@services/authService';
 
 import DeletionDialog from './DeletionDialog';
 import DeletionSummary from './DeletionSummary';
-import SignInCodeForm from './SignInCodeForm';
 import { useReauthentication } from './useReauthentication';
 
 const passwordFormSchema = z.object({ password: z.string().min(1) });
@@ -24,7 +24,7 @@ const passwordFormSchema = z.object({ password: z.string().min(1) });
 export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { firebase } = useServices();
-  const accountQuery = useApiQuery('getAccount', {});
+  const query = useApiQuery('getAccount', {});
   const [isConfirming, setIsConfirming] = useState(false);
   const { control, handleSubmit, reset, setError } = useForm({
     resolver: createZodResolver(passwordFormSchema),
@@ -34,7 +34,7 @@ export default function DeleteAccountScreen(): ReactElement {
     onAuthenticated: async (customToken) => {
       await enterSession(firebase, customToken);
       // The confirmation quotes the balance.
-      await accountQuery.refetch();
+      await query.refetch();
       reset();
       setIsConfirming(true);
     },
@@ -54,19 +54,15 @@ export default function DeleteAccountScreen(): ReactElement {
 
   return (
     <Screen title={t('account.deletion.title')}>
-      <QueryView query={accountQuery} skeleton={<SkeletonList rowCount={4} />}>
+      <QueryView query={query} skeleton={<SkeletonList rowCount={4} />}>
         {(account) => (
           <>
             <DeletionSummary account={account} />
-            <FormTextField
+            <CurrentPasswordField
               control={control}
               name="password"
               label={t('auth.password')}
               hint={t('account.deletion.passwordHint')}
-              invalidMessage={t('auth.signIn.passwordMissing')}
-              icon="lock-closed-outline"
-              isPassword
-              autoComplete="current-password"
               returnKeyType="go"
               onSubmitEditing={() => handleContinue()}
             />

@@ -5,6 +5,7 @@ import Button from '@/components/Button';
 import ConfirmDialog from '@/components/ConfirmDialog';
 import Dialog from '@/components/Dialog';
 import { useServices } from '@/contexts/ServicesContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -20,6 +21,10 @@ export default function DeletionDialog({ wallet, onCancel }: DeletionDialogProps
   const { firebase } = useServices();
   const getErrorMessage = useErrorMessage();
   const deletion = useApiMutation('deleteAccount');
+  // The modal is already open, so a screen reader does not move to the new dialog by itself.
+  useAnnouncement(deletion.isSuccess ? t('account.deletion.deleted') : undefined);
+
+  const handleClose = () => leaveSession(firebase);
 
   if (deletion.isSuccess) {
     return (
@@ -28,7 +33,8 @@ export default function DeletionDialog({ wallet, onCancel }: DeletionDialogProps
         artwork="heart"
         title={t('account.deletion.deleted')}
         message={t('account.deletion.farewell')}
-        actions={<Button label={t('common.close')} onPress={() => leaveSession(firebase)} />}
+        actions={<Button label={t('common.close')} onPress={handleClose} />}
+        onDismiss={handleClose}
       />
     );
   }

@@ -5,10 +5,10 @@ import FormIntro from '@/components/FormIntro';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
+import CodeTroubleHelp from '@screens/auth/CodeTroubleHelp';
+import SmsCodeForm from '@screens/auth/SmsCodeForm';
 
-import CodeTroubleHelp from './CodeTroubleHelp';
 import NumberChangeWarning from './NumberChangeWarning';
-import SmsCodeForm from './SmsCodeForm';
 
 type DisableTwoStepFormProps = { phoneLastDigits: string; onDisabled: () => void };
 

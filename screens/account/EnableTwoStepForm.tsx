@@ -13,10 +13,10 @@ import { isRefusedFor } from '@/utils/isRefusedFor';
 import { getRefusalMessage } from '@contract/refusals';
 import { phoneNumberSchema } from '@contract/sms';
 import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
+import SmsCodeForm from '@screens/auth/SmsCodeForm';
 import { createIdempotencyKey } from '@services/idempotencyKey';
 
 import NumberChangeWarning from './NumberChangeWarning';
-import SmsCodeForm from './SmsCodeForm';
 
 const phoneFormSchema = z.object({ phoneNumber: phoneNumberSchema });
 
@@ -84,7 +84,7 @@ export default function EnableTwoStepForm({ onEnabled }: EnableTwoStepFormProps)
         invalidMessage={getRefusalMessage('phone_number_invalid', locale)}
         icon="call-outline"
         autoComplete="tel"
-        keyboardType="phone-pad"
+        inputMode="tel"
         onSubmitEditing={() => handleSend()}
       />
       {sending.error && !isPhoneNumberError(sending.error) && (

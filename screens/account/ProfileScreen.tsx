@@ -13,11 +13,11 @@ import MenuRow from '@screens/menu/MenuRow';
 
 export default function ProfileScreen({ navigation }: RootScreenProps<'Profile'>): ReactElement {
   const { t, locale } = useTranslation();
-  const account = useApiQuery('getAccount', {});
+  const query = useApiQuery('getAccount', {});
 
   return (
-    <Screen title={t('menu.profile')} onRefresh={account.refetch}>
-      <QueryView query={account} skeleton={<SkeletonList rowCount={3} />}>
+    <Screen title={t('menu.profile')} onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<SkeletonList rowCount={3} />}>
         {({ email, memberNumber, createdAt }) => (
           <>
             <ListSection footnote={t('account.profile.emailNote')}>

@@ -12,16 +12,16 @@ import MenuRow from '@screens/menu/MenuRow';
 
 export default function SecurityScreen({ navigation }: RootScreenProps<'Security'>): ReactElement {
   const { t } = useTranslation();
-  const account = useApiQuery('getAccount', {});
+  const query = useApiQuery('getAccount', {});
 
   return (
-    <Screen title={t('menu.security')} onRefresh={account.refetch}>
+    <Screen title={t('menu.security')} onRefresh={query.refetch}>
       <FormIntro
         artwork="lock"
         title={t('account.security.introTitle')}
         message={t('account.security.introMessage')}
       />
-      <QueryView query={account} skeleton={<SkeletonList rowCount={2} />}>
+      <QueryView query={query} skeleton={<SkeletonList rowCount={2} />}>
         {({ phoneLastDigits }) => (
           <ListSection>
             <MenuRow

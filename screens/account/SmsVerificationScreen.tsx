@@ -15,7 +15,7 @@ export default function SmsVerificationScreen({
   navigation,
 }: RootScreenProps<'SmsVerification'>): ReactElement {
   const { t } = useTranslation();
-  const account = useApiQuery('getAccount', {}, { refetchOnMount: false });
+  const query = useApiQuery('getAccount', {}, { refetchOnMount: false });
 
   const handleChanged = (message: string) => {
     showToast('success', message);
@@ -24,7 +24,7 @@ export default function SmsVerificationScreen({
 
   return (
     <Screen title={t('account.sms.title')}>
-      <QueryView query={account} skeleton={<SkeletonList rowCount={2} />}>
+      <QueryView query={query} skeleton={<SkeletonList rowCount={2} />}>
         {({ phoneLastDigits }) =>
           phoneLastDigits === null ? (
             <EnableTwoStepForm onEnabled={() => handleChanged(t('account.sms.enabled'))} />

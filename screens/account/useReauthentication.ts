@@ -5,11 +5,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSessionStore } from '@/contexts/SessionContext';
 import { useTranslation } from '@/hooks/useTranslation';
 import { playHaptic } from '@/utils/haptics';
+import { usePasswordClientCleanup } from '@screens/auth/usePasswordClientCleanup';
 import { reauthenticateMember } from '@services/accountService';
 import { getAuthErrorReason } from '@services/authErrors';
 import { startSession } from '@services/authService';
-
-import { usePasswordClientCleanup } from './usePasswordClientCleanup';
 
 type ReauthenticationOptions = {
   /** Must enter the session of `customToken`, which has replaced the phone's current one. */

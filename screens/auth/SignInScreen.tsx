@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 
 import Button from '@/components/Button';
-import FormTextField from '@/components/FormTextField';
 import Screen from '@/components/Screen';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSession } from '@/hooks/useSession';
@@ -16,6 +15,7 @@ import { emailSchema } from '@contract/textInput';
 import { signInWithPassword } from '@services/authService';
 
 import AuthErrorBanner from './AuthErrorBanner';
+import CurrentPasswordField from './CurrentPasswordField';
 import EmailField from './EmailField';
 import RefusalBanner from './RefusalBanner';
 import SignInHero from './SignInHero';
@@ -51,14 +51,10 @@ export default function SignInScreen({ navigation }: RootScreenProps<'SignIn'>):
           returnKeyType="next"
           onSubmitEditing={() => setFocus('password')}
         />
-        <FormTextField
+        <CurrentPasswordField
           control={control}
           name="password"
           label={t('auth.password')}
-          invalidMessage={t('auth.signIn.passwordMissing')}
-          icon="lock-closed-outline"
-          isPassword
-          autoComplete="current-password"
           returnKeyType="go"
           onSubmitEditing={() => handleSignIn()}
         />

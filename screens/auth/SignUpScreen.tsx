@@ -5,16 +5,16 @@ import * as z from 'zod';
 
 import Button from '@/components/Button';
 import FormIntro from '@/components/FormIntro';
-import FormTextField from '@/components/FormTextField';
 import Screen from '@/components/Screen';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import { createZodResolver } from '@/utils/createZodResolver';
-import { emailSchema, MIN_PASSWORD_LENGTH, passwordSchema } from '@contract/textInput';
+import { emailSchema, passwordSchema } from '@contract/textInput';
 import { signUpWithPassword } from '@services/authService';
 
 import AuthErrorBanner from './AuthErrorBanner';
 import EmailField from './EmailField';
+import NewPasswordField from './NewPasswordField';
 import TermsNotice from './TermsNotice';
 import { useSessionStart } from './useSessionStart';
 
@@ -45,19 +45,11 @@ export default function SignUpScreen(): ReactElement {
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
+      <NewPasswordField
         control={control}
         name="password"
         label={t('auth.password')}
-        hint={t('auth.signUp.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-        invalidMessage={t('auth.signUp.passwordInvalid', {
-          min: MIN_PASSWORD_LENGTH,
-          max: String(passwordSchema.maxLength),
-        })}
         icon="lock-closed-outline"
-        isPassword
-        autoComplete="new-password"
-        passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
         returnKeyType="go"
         onSubmitEditing={() => handleSignUp()}
       />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { RootStack } from '@/navigation/RootStack';
-import { signInCodeRoute } from '@screens/account/signInCodeRoute';
 
 import ForgotPasswordScreen from './ForgotPasswordScreen';
+import SignInCodeScreen from './SignInCodeScreen';
 import SignInScreen from './SignInScreen';
 import SignUpScreen from './SignUpScreen';
 
@@ -12,6 +12,6 @@ export const authRoutes: ReactElement = (
     <RootStack.Screen name="SignIn" component={SignInScreen} />
     <RootStack.Screen name="SignUp" component={SignUpScreen} />
     <RootStack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-    {signInCodeRoute}
+    <RootStack.Screen name="SignInCode" component={SignInCodeScreen} />
   </>
 );

@@ -12,11 +12,11 @@ import {
 } from '@services/authService';
 import type { FirebaseClients } from '@services/firebaseClients';
 
-type PasswordStep = (clients: FirebaseClients, credentials: Credentials) => Promise<void>;
+type Authenticate = (clients: FirebaseClients, credentials: Credentials) => Promise<void>;
 
 /** Runs `authenticate`, then enters the session or goes on to the SMS code. */
 export function useSessionStart(
-  authenticate: PasswordStep,
+  authenticate: Authenticate,
 ): UseMutationResult<void, Error, Credentials> {
   const { firebase } = useServices();
   const { locale } = useTranslation();
@@ -25,9 +25,9 @@ export function useSessionStart(
   return useMutation({
     mutationFn: async (credentials) => {
       await authenticate(firebase, credentials);
-      const answer = await startSession(firebase, locale);
-      if ('customToken' in answer) await enterSession(firebase, answer.customToken);
-      else navigation.navigate('SignInCode', { phoneLastDigits: answer.phoneLastDigits });
+      const response = await startSession(firebase, locale);
+      if ('customToken' in response) await enterSession(firebase, response.customToken);
+      else navigation.navigate('SignInCode', { phoneLastDigits: response.phoneLastDigits });
     },
     onError: () => {
       playHaptic('error');

@@ -10,7 +10,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-import { getTextGroup } from './itemRules';
+import { getTranslationScope } from './itemRules';
 import OrderDetails from './OrderDetails';
 
 /** Has no gradient, tick or clock, so that staff cannot take it for the payment-complete screen. */
@@ -20,8 +20,8 @@ export default function ExchangeCompleteScreen({
 }: RootScreenProps<'ExchangeComplete'>): ReactElement {
   const { t } = useTranslation();
   const { order } = route.params;
-  const textGroup = getTextGroup(order.kind);
-  const title = t(`${textGroup}.completeTitle`);
+  const scope = getTranslationScope(order.kind);
+  const title = t(`${scope}.completeTitle`);
   useAnnouncement(title);
 
   return (
@@ -32,7 +32,7 @@ export default function ExchangeCompleteScreen({
           {title}
         </AppText>
         <AppText color="textSecondary" align="center">
-          {t(`${textGroup}.completeMessage`)}
+          {t(`${scope}.completeMessage`)}
         </AppText>
       </View>
       <OrderDetails order={order} />

@@ -10,7 +10,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { formatPoints } from '@/utils/formatNumber';
 import type { ExchangeItem } from '@contract/exchange';
 
-import { getTextGroup } from './itemRules';
+import { getTranslationScope } from './itemRules';
 
 type ExchangeConfirmDialogProps = {
   item: ExchangeItem;
@@ -26,14 +26,14 @@ export default function ExchangeConfirmDialog({
   ...dialogProps
 }: ExchangeConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
-  const textGroup = getTextGroup(item.kind);
+  const scope = getTranslationScope(item.kind);
 
   // The warning comes first, so that large text cannot push it out of view.
   return (
     <ConfirmDialog
       isVisible
-      title={t(`${textGroup}.confirmTitle`)}
-      confirmLabel={t(`${textGroup}.confirm`, { points: formatPoints(item.pricePoints) })}
+      title={t(`${scope}.confirmTitle`)}
+      confirmLabel={t(`${scope}.confirm`, { points: formatPoints(item.pricePoints) })}
       {...dialogProps}
     >
       <Banner tone="warning" message={t('exchange.noReturn')} />

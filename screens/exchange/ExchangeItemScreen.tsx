@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import Button from '@/components/Button';
@@ -12,14 +11,14 @@ import { useWallet } from '@/hooks/useWallet';
 import type { RootScreenProps } from '@/navigation/routes';
 import { playHaptic } from '@/utils/haptics';
 import type { ExchangeItem } from '@contract/exchange';
-import { createResultState } from '@screens/pay/createResultState';
-import NotSpentDialog from '@screens/pay/NotSpentDialog';
+import { createResultAction } from '@screens/spending/createResultAction';
+import NotSpentDialog from '@screens/spending/NotSpentDialog';
 import type { SpendingOutcome } from '@services/spendingService';
 
 import ExchangeConfirmDialog from './ExchangeConfirmDialog';
 import ItemDetails from './ItemDetails';
 import ItemFooter from './ItemFooter';
-import { getTextGroup } from './itemRules';
+import { getTranslationScope } from './itemRules';
 
 /** What the dialog shows and sends. A refresh must not change the price while it is open. */
 type Offer = { item: ExchangeItem; balance: number };
@@ -46,7 +45,7 @@ export default function ExchangeItemScreen({
     switch (outcome.status) {
       case 'completed':
         handleCloseDialog();
-        return navigation.dispatch(CommonActions.reset(createResultState(outcome.response)));
+        return navigation.dispatch(createResultAction(outcome.response));
       case 'refused':
         void query.refetch();
         return setFailureReason(outcome.refusal.message);
@@ -82,7 +81,7 @@ export default function ExchangeItemScreen({
       )}
       {offer && failureReason !== null && (
         <NotSpentDialog
-          title={t(`${getTextGroup(offer.item.kind)}.failed`)}
+          title={t(`${getTranslationScope(offer.item.kind)}.failed`)}
           reason={failureReason}
           onClose={handleCloseDialog}
         />

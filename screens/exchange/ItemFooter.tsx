@@ -10,7 +10,7 @@ import { formatPoints } from '@/utils/formatNumber';
 import type { ExchangeItem } from '@contract/exchange';
 import { getRefusalMessage } from '@contract/refusals';
 
-import { findItemProblem, getTextGroup } from './itemRules';
+import { findItemProblem, getTranslationScope } from './itemRules';
 
 type ItemFooterProps = { item: ExchangeItem; balance: number; onSubmit: () => void };
 
@@ -31,7 +31,7 @@ export default function ItemFooter({ item, balance, onSubmit }: ItemFooterProps)
         )}
       </View>
       <Button
-        label={t(`${getTextGroup(item.kind)}.submit`)}
+        label={t(`${getTranslationScope(item.kind)}.submit`)}
         isDisabled={problem !== null}
         onPress={onSubmit}
       />

@@ -6,7 +6,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { formatNumber } from '@/utils/formatNumber';
 import type { ExchangeItem } from '@contract/exchange';
 
-const LOW_STOCK = 5;
+const LOW_STOCK_THRESHOLD = 5;
 
 type ItemTagsProps = { item: ExchangeItem };
 
@@ -19,7 +19,7 @@ export default function ItemTags({ item: { kind, stock } }: ItemTagsProps): Reac
       {stock !== null && stock > 0 && (
         <Tag
           label={t('exchange.stock', { stock: formatNumber(stock) })}
-          tone={stock <= LOW_STOCK ? 'warning' : 'neutral'}
+          tone={stock <= LOW_STOCK_THRESHOLD ? 'warning' : 'neutral'}
         />
       )}
     </View>

@@ -26,6 +26,7 @@ export default function PickupCode({ code }: PickupCodeProps): ReactElement {
         {t('exchange.orders.pickupCode')}
       </AppText>
       <AppText
+        aria-label={[...code].join(' ')}
         variant={width >= DISPLAY_SIZE_MIN_WIDTH ? 'display' : 'headline'}
         color="navy"
         align="center"

@@ -9,7 +9,7 @@ export function findItemProblem(
   return item.pricePoints > balance ? 'insufficient_points' : null;
 }
 
-/** The group of translations that words the flow for `kind`. */
-export function getTextGroup(kind: ItemKind): 'exchange.donation' | 'exchange.order' {
+/** The prefix of the translation keys that differ between a donation and an order. */
+export function getTranslationScope(kind: ItemKind): 'exchange.donation' | 'exchange.order' {
   return kind === 'support' ? 'exchange.donation' : 'exchange.order';
 }

@@ -22,12 +22,12 @@ export default function HistoryScreen({
   const { t } = useTranslation();
   const [currency, setCurrency] = useState(route.params?.currency ?? 'points');
   const [filter, setFilter] = useState<HistoryFilter>();
-  const history = usePagedApiQuery('listHistory', {
+  const query = usePagedApiQuery('listHistory', {
     currency,
     types: filter && FILTER_ROW_TYPES[filter],
   });
 
-  const rows = history.data?.pages.flatMap((page) => page.rows) ?? [];
+  const rows = query.data?.pages.flatMap((page) => page.rows) ?? [];
   const items = rows.map((row, index) => ({
     row,
     isFirstOfDay: rows[index - 1]?.localDate !== row.localDate,
@@ -81,7 +81,7 @@ export default function HistoryScreen({
         // A new selection starts at the top of its list.
         key={`${currency}/${filter}`}
         testID="history-list"
-        query={history}
+        query={query}
         items={items}
         hasItemGap={false}
         emptyState={emptyState}

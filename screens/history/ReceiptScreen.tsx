@@ -36,7 +36,9 @@ export default function ReceiptScreen({ route }: RootScreenProps<'Receipt'>): Re
         <View style={styles.summary}>
           <ArtworkTile name={ROW_ARTWORK[row.type]} />
           <View style={styles.summaryTexts}>
-            <AppText variant="heading">{row.label ?? typeName}</AppText>
+            <AppText role="heading" variant="heading">
+              {row.label ?? typeName}
+            </AppText>
             <AppText color="textSecondary">
               {formatDate(row.createdAt, 'dateWithWeekday', locale)}
             </AppText>

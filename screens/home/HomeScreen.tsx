@@ -21,7 +21,7 @@ import ShortcutsCard from './ShortcutsCard';
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const home = useApiQuery('getHome', {});
+  const query = useApiQuery('getHome', {});
   const wallet = useWallet();
 
   return (
@@ -29,12 +29,12 @@ export default function HomeScreen(): ReactElement {
       title={t('common.appName')}
       headerRight={wallet && <KeyPill keyCount={wallet.keys} />}
       contentStyle={styles.content}
-      onRefresh={home.refetch}
+      onRefresh={query.refetch}
     >
       <View style={[styles.skyline, { backgroundColor: colors.header }]}>
         <TownArtwork />
       </View>
-      <QueryView query={home} skeleton={<HomeSkeleton />}>
+      <QueryView query={query} skeleton={<HomeSkeleton />}>
         {(data) => (
           <>
             <BalanceCard points={(wallet ?? data.wallet).points} />

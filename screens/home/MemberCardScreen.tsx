@@ -15,12 +15,12 @@ import MemberCard from './MemberCard';
 
 export default function MemberCardScreen(): ReactElement {
   const { t } = useTranslation();
-  const home = useApiQuery('getHome', {}, { refetchOnMount: false });
+  const query = useApiQuery('getHome', {}, { refetchOnMount: false });
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <Screen title={t('home.memberCard.title')}>
-      <QueryView query={home} skeleton={<Skeleton height={420} borderRadius={radii.card} />}>
+      <QueryView query={query} skeleton={<Skeleton height={420} borderRadius={radii.card} />}>
         {({ memberNumber, town }) => (
           <>
             <MemberCard memberNumber={memberNumber} townName={town.name} />

@@ -5,12 +5,12 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/theme';
 
-import Chest from './Chest';
+import AnimatedBox from './AnimatedBox';
 import CoinBurst from './CoinBurst';
 import LightRays from './LightRays';
 import Sparkles from './Sparkles';
 
-const SIZES = { regular: { chest: 250, headline: 128 }, compact: { chest: 150, headline: 80 } };
+const SIZES = { regular: { box: 250, headline: 128 }, compact: { box: 150, headline: 80 } };
 
 type BoxSceneProps = {
   isShaking: boolean;
@@ -39,11 +39,11 @@ export default function BoxScene({
   return (
     <View style={styles.scene}>
       <View style={[styles.headline, { minHeight: sizes.headline }]}>{children}</View>
-      <View aria-hidden style={[styles.box, { width: sizes.chest * 1.3, height: sizes.chest }]}>
-        <LightRays size={sizes.chest * 1.8} brightness={getBrightness()} />
-        {(isWin || !isOpen) && <Sparkles color="sparkle" size={sizes.chest * 0.16} />}
-        <Chest size={sizes.chest} isShaking={isShaking} isOpen={isOpen} hasCoins={isWin} />
-        {isWin && <CoinBurst prizePoints={prizePoints} radius={sizes.chest} />}
+      <View aria-hidden style={[styles.box, { width: sizes.box * 1.3, height: sizes.box }]}>
+        <LightRays size={sizes.box * 1.8} brightness={getBrightness()} />
+        {(isWin || !isOpen) && <Sparkles color="sparkle" size={sizes.box * 0.16} />}
+        <AnimatedBox size={sizes.box} isShaking={isShaking} isOpen={isOpen} hasCoins={isWin} />
+        {isWin && <CoinBurst prizePoints={prizePoints} radius={sizes.box} />}
       </View>
     </View>
   );

@@ -12,7 +12,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useWallet } from '@/hooks/useWallet';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
-import NotSpentDialog from '@screens/pay/NotSpentDialog';
+import NotSpentDialog from '@screens/spending/NotSpentDialog';
 
 import BoxActions from './BoxActions';
 import BoxHeadline from './BoxHeadline';

@@ -10,11 +10,11 @@ import TownContact from './TownContact';
 
 export default function ContactScreen(): ReactElement {
   const { t } = useTranslation();
-  const home = useApiQuery('getHome', {}, { refetchOnMount: false });
+  const query = useApiQuery('getHome', {}, { refetchOnMount: false });
 
   return (
-    <Screen title={t('menu.contact.title')} onRefresh={home.refetch}>
-      <QueryView query={home} skeleton={<SkeletonList rowCount={3} />}>
+    <Screen title={t('menu.contact.title')} onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<SkeletonList rowCount={3} />}>
         {({ town, memberNumber }) => <TownContact town={town} memberNumber={memberNumber} />}
       </QueryView>
     </Screen>

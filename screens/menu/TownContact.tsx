@@ -23,7 +23,7 @@ export default function TownContact({ town, memberNumber }: TownContactProps): R
   const { colors } = useTheme();
   const openUrl = useOpenUrl();
   const { contactName, contactHours, contactPhone, contactEmail, termsUrl } = town;
-  const hasAddress = contactPhone !== '' || contactEmail !== '';
+  const hasPhoneOrEmail = contactPhone !== '' || contactEmail !== '';
 
   return (
     <>
@@ -32,7 +32,7 @@ export default function TownContact({ town, memberNumber }: TownContactProps): R
           <TownArtwork />
         </View>
         <View style={styles.office}>
-          <AppText variant="heading" align="center">
+          <AppText role="heading" variant="heading" align="center">
             {contactName || t('menu.contact.townOffice')}
           </AppText>
           {contactHours !== '' && (
@@ -40,10 +40,10 @@ export default function TownContact({ town, memberNumber }: TownContactProps): R
               {contactHours}
             </AppText>
           )}
-          {!hasAddress && <AppText align="center">{t('menu.contact.visitOffice')}</AppText>}
+          {!hasPhoneOrEmail && <AppText align="center">{t('menu.contact.visitOffice')}</AppText>}
         </View>
       </Card>
-      {hasAddress && (
+      {hasPhoneOrEmail && (
         <ListSection>
           {contactPhone !== '' && (
             <MenuRow

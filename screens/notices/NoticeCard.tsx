@@ -12,14 +12,14 @@ import type { NoticeSummary } from '@contract/notices';
 
 import SenderTag from './SenderTag';
 import UnreadDot from './UnreadDot';
-import { useNoticeButton } from './useNoticeButton';
+import { useNoticeButtonProps } from './useNoticeButtonProps';
 
 type NoticeCardProps = { notice: NoticeSummary };
 
 export default function NoticeCard({ notice }: NoticeCardProps): ReactElement {
   const { locale } = useTranslation();
   const isLargeText = useIsLargeText();
-  const buttonProps = useNoticeButton(notice);
+  const buttonProps = useNoticeButtonProps(notice);
 
   return (
     <Card {...buttonProps} style={styles.card}>

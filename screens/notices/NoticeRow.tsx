@@ -12,7 +12,7 @@ import type { NoticeSummary } from '@contract/notices';
 
 import SenderTag from './SenderTag';
 import UnreadDot from './UnreadDot';
-import { useNoticeButton } from './useNoticeButton';
+import { useNoticeButtonProps } from './useNoticeButtonProps';
 
 type NoticeRowProps = { notice: NoticeSummary; isSenderHidden?: boolean };
 
@@ -23,7 +23,7 @@ export default function NoticeRow({
 }: NoticeRowProps): ReactElement {
   const { locale } = useTranslation();
   const isLargeText = useIsLargeText();
-  const { accessibilityLabel, onPress } = useNoticeButton(notice);
+  const { accessibilityLabel, onPress } = useNoticeButtonProps(notice);
 
   const title = (
     <AppText variant={notice.isRead ? 'body' : 'bodyBold'} numberOfLines={isLargeText ? 4 : 2}>

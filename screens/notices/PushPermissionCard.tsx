@@ -17,16 +17,18 @@ export default function PushPermissionCard(): ReactElement {
   const isLargeText = useIsLargeText();
   const { permission, requestPermission } = usePushPermission();
   const isBlocked = permission === 'blocked';
-  const textGroup = isBlocked ? 'blocked' : 'request';
+  const scope = isBlocked ? 'push.blocked' : 'push.request';
 
   return (
     <Card style={styles.card}>
       <View style={styles.intro}>
         {!isLargeText && <ArtworkTile name="phone" />}
         <View style={styles.texts}>
-          <AppText variant="heading">{t(`push.${textGroup}.title`)}</AppText>
+          <AppText role="heading" variant="heading">
+            {t(`${scope}.title`)}
+          </AppText>
           <AppText variant="secondary" color="textSecondary">
-            {t(`push.${textGroup}.message`)}
+            {t(`${scope}.message`)}
           </AppText>
         </View>
       </View>

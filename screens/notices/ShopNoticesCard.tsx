@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Skeleton from '@/components/Skeleton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePagedApiQuery } from '@/hooks/usePagedApiQuery';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -22,6 +23,7 @@ export default function ShopNoticesCard({ shopId }: ShopNoticesCardProps): React
   const getErrorMessage = useErrorMessage();
   const query = usePagedApiQuery('listNotices', { shopId });
   const [isExpanded, setIsExpanded] = useState(false);
+  useAnnouncement(query.error ? getErrorMessage(query.error) : undefined);
 
   const notices = query.data?.pages.flatMap((page) => page.notices) ?? [];
   const visibleNotices = isExpanded ? notices : notices.slice(0, COLLAPSED_NOTICE_COUNT);

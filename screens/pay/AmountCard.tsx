@@ -8,7 +8,7 @@ import Divider from '@/components/Divider';
 import PointsAmount from '@/components/PointsAmount';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/hooks/useTranslation';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { formatNumber, formatPoints } from '@/utils/formatNumber';
 
 import { useIsCompact } from './useIsCompact';
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    minHeight: 44,
+    minHeight: sizes.touchTarget,
   },
 });

@@ -32,9 +32,9 @@ export default function PaymentAmountScreen({
   const { qrToken } = route.params;
   // A link can carry any text.
   const isWellFormed = qrTokenSchema.safeParse(qrToken).success;
-  const lookup = useApiQuery('getShopByQrToken', { qrToken }, { enabled: isWellFormed });
+  const query = useApiQuery('getShopByQrToken', { qrToken }, { enabled: isWellFormed });
 
-  if (!isWellFormed || isRefusedFor(lookup.error, 'not_member_shop')) {
+  if (!isWellFormed || isRefusedFor(query.error, 'not_member_shop')) {
     return (
       <Screen title={t('pay.scan.title')}>
         <EmptyState
@@ -49,10 +49,10 @@ export default function PaymentAmountScreen({
     );
   }
 
-  if (!lookup.data || !wallet) {
+  if (!query.data || !wallet) {
     return (
       <Screen title={t('pay.amount.title')}>
-        <QueryView query={lookup} skeleton={skeleton}>
+        <QueryView query={query} skeleton={skeleton}>
           {() => skeleton}
         </QueryView>
       </Screen>
@@ -63,10 +63,10 @@ export default function PaymentAmountScreen({
     <PaymentForm
       // A link to another shop must not inherit the amount.
       key={qrToken}
-      shop={lookup.data.shop}
+      shop={query.data.shop}
       qrToken={qrToken}
       balance={wallet.points}
-      onRefused={lookup.refetch}
+      onRefused={query.refetch}
     />
   );
 }

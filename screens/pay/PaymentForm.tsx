@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,12 +12,12 @@ import { playHaptic } from '@/utils/haptics';
 import { MAX_PAYMENT_POINTS } from '@contract/payments';
 import { getRefusalMessage } from '@contract/refusals';
 import type { Shop } from '@contract/shops';
+import { createResultAction } from '@screens/spending/createResultAction';
+import NotSpentDialog from '@screens/spending/NotSpentDialog';
 import type { SpendingOutcome } from '@services/spendingService';
 
 import AmountCard from './AmountCard';
-import { createResultState } from './createResultState';
 import Keypad from './Keypad';
-import NotSpentDialog from './NotSpentDialog';
 import PayeeCard from './PayeeCard';
 import PaymentConfirmDialog from './PaymentConfirmDialog';
 import { applyKeypadKey, findAmountProblem, getMaxAmount } from './paymentRules';
@@ -25,7 +25,7 @@ import { useIsCompact } from './useIsCompact';
 
 type PaymentFormProps = { shop: Shop; qrToken: string; balance: number; onRefused: () => void };
 
-type Step =
+type PaymentStep =
   | { name: 'editing' }
   /** `balanceAfter` is fixed here, because the wallet changes before the dialog closes. */
   | { name: 'confirming'; balanceAfter: number }
@@ -41,7 +41,7 @@ export default function PaymentForm({
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const [amount, setAmount] = useState(0);
-  const [step, setStep] = useState<Step>({ name: 'editing' });
+  const [step, setStep] = useState<PaymentStep>({ name: 'editing' });
   const { spend, isSpending } = useSpending('createPayment', handleOutcome);
 
   function handleOutcome(outcome: SpendingOutcome<'createPayment'>): void {
@@ -49,7 +49,7 @@ export default function PaymentForm({
     switch (outcome.status) {
       case 'completed':
         setStep({ name: 'editing' });
-        return navigation.dispatch(CommonActions.reset(createResultState(outcome.response)));
+        return navigation.dispatch(createResultAction(outcome.response));
       case 'refused':
         onRefused();
         return setStep({ name: 'notPaid', reason: outcome.refusal.message });
@@ -92,6 +92,7 @@ export default function PaymentForm({
       <AmountCard
         amount={amount}
         balance={balance}
+        // The balance drops before the result screen opens, which must not show as an error.
         error={problem && !isSpending ? problemMessages[problem] : undefined}
         onUseAll={() => setAmount(getMaxAmount(balance))}
       />

@@ -38,18 +38,18 @@ export default function Scanner({
   const { ScannerView } = useServices().camera;
   const bottomInset = useBottomInset();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [hasForeignCode, setHasForeignCode] = useState(false);
+  const [hasNonShopCode, setHasNonShopCode] = useState(false);
   // A ref, because the camera reports several frames before the next render.
-  const hasShopCode = useRef(false);
+  const hasReportedShopCode = useRef(false);
 
   function handleScan(content: string): void {
-    if (hasShopCode.current) return;
+    if (hasReportedShopCode.current) return;
     const qrToken = parseShopCode(content);
     if (qrToken) {
-      hasShopCode.current = true;
+      hasReportedShopCode.current = true;
       onShopCode(qrToken);
-    } else if (!hasForeignCode) {
-      setHasForeignCode(true);
+    } else if (!hasNonShopCode) {
+      setHasNonShopCode(true);
       playHaptic('error');
     }
   }
@@ -77,7 +77,7 @@ export default function Scanner({
       </View>
       <Viewfinder />
       <View style={[styles.controls, scrimStyle, { paddingBottom: bottomInset }]}>
-        {hasForeignCode ? (
+        {hasNonShopCode ? (
           <Banner tone="danger" message={getRefusalMessage('not_member_shop', locale)} />
         ) : (
           <AppText variant="bodyBold" color="white" align="center" maxFontSizeMultiplier={1.5}>

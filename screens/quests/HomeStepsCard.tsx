@@ -6,7 +6,7 @@ import StepsSummaryCard from './health/StepsSummaryCard';
 import { useMidnightRefresh } from './useMidnightRefresh';
 
 export default function HomeStepsCard(): ReactElement | null {
-  const home = useApiQuery('getHome', {}, { refetchOnMount: false });
-  useMidnightRefresh(home);
-  return home.data ? <StepsSummaryCard home={home.data} /> : null;
+  const query = useApiQuery('getHome', {}, { refetchOnMount: false });
+  useMidnightRefresh(query);
+  return query.data ? <StepsSummaryCard home={query.data} /> : null;
 }

@@ -23,7 +23,7 @@ export default function KeywordField({ value, onChange }: KeywordFieldProps): Re
         placeholder={t('shops.keyword')}
         placeholderTextColor={colors.textSecondary}
         autoCapitalize="none"
-        enterKeyHint="search"
+        returnKeyType="search"
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={1.5}
         value={value}

@@ -7,6 +7,7 @@ import EmptyState from '@/components/EmptyState';
 import QueryList from '@/components/QueryList';
 import Screen from '@/components/Screen';
 import SegmentedControl from '@/components/SegmentedControl';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import { formatNumber } from '@/utils/formatNumber';
@@ -30,6 +31,13 @@ export default function ShopsScreen(): ReactElement {
   const index = useMemo(() => createShopIndex(query.data?.shops ?? []), [query.data]);
   const shops = useMemo(() => filterShops(index, appliedFilter), [index, appliedFilter]);
   const hasShops = index.entries.length > 0;
+  const countText = t(appliedFilter.area === null ? 'shops.count' : 'shops.countInArea', {
+    count: shops.length,
+    shopCount: formatNumber(shops.length),
+    area: appliedFilter.area ?? '',
+  });
+  // The empty state announces a filter without a match.
+  useAnnouncement(appliedFilter !== EMPTY_FILTER && shops.length > 0 ? countText : undefined);
 
   const viewModeControl = (
     <SegmentedControl
@@ -72,12 +80,8 @@ export default function ShopsScreen(): ReactElement {
     >
       {hasShops && <ShopFilterChips index={index} filter={filter} onChange={setFilter} />}
       {shops.length > 0 && (
-        <AppText variant="secondary" color="textSecondary" aria-live="polite" style={styles.count}>
-          {t(appliedFilter.area === null ? 'shops.count' : 'shops.countInArea', {
-            count: shops.length,
-            shopCount: formatNumber(shops.length),
-            area: appliedFilter.area ?? '',
-          })}
+        <AppText variant="secondary" color="textSecondary" style={styles.count}>
+          {countText}
         </AppText>
       )}
       {viewMode === 'map' && shops.length > 0 ? (

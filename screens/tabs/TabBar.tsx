@@ -15,8 +15,8 @@ import TabIcon from './TabIcon';
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const home = useApiQuery('getHome', {}, { refetchOnMount: false });
-  const unreadCount = home.data?.unreadNoticeCount ?? 0;
+  const homeQuery = useApiQuery('getHome', {}, { refetchOnMount: false });
+  const unreadCount = homeQuery.data?.unreadNoticeCount ?? 0;
 
   const isSelected = (name: keyof TabParamList) => state.routeNames[state.index] === name;
   const getTabProps = (name: keyof TabParamList) => ({

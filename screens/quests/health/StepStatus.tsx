@@ -8,7 +8,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { getNextKeyText } from './getNextKeyText';
-import type { Steps } from './useSteps';
+import type { StepState } from './useSteps';
 
 /** The distance to the next key, or what keeps the steps from being counted. */
 export default function StepStatus({
@@ -17,7 +17,7 @@ export default function StepStatus({
   error,
   syncSteps,
   requestPermission,
-}: Steps): ReactElement {
+}: StepState): ReactElement {
   const { t } = useTranslation();
   const { pedometer } = useServices();
   const getErrorMessage = useErrorMessage();

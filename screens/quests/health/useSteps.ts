@@ -16,7 +16,7 @@ export type StepAccess = StepSource | Exclude<PermissionState, 'granted'>;
 
 type StepSync = { access: StepAccess; recordedSteps: number };
 
-export type Steps = {
+export type StepState = {
   /** The server's count, which is the one that unlocks adverts. */
   steps: number;
   /** Undefined until the pedometer has been asked. */
@@ -34,7 +34,7 @@ async function getStepAccess(pedometer: PedometerService): Promise<StepAccess> {
 }
 
 /** Reads the pedometer for the day of `response`, and reports the count when it has risen. */
-export function useSteps(response: { steps: number; serverTime: string }): Steps {
+export function useSteps(response: { steps: number; serverTime: string }): StepState {
   const { pedometer } = useServices();
   const callApi = useApi();
   const queryClient = useQueryClient();

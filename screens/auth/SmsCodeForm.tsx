@@ -14,8 +14,8 @@ import { playHaptic } from '@/utils/haptics';
 import { isRefusedFor } from '@/utils/isRefusedFor';
 import type { CallableResponse } from '@contract/callables';
 import { SMS_CODE_LENGTH, SMS_CODE_LIFETIME_MINUTES, smsCodeSchema } from '@contract/sms';
-import AuthErrorBanner from '@screens/auth/AuthErrorBanner';
 
+import AuthErrorBanner from './AuthErrorBanner';
 import CodeTroubleHelp from './CodeTroubleHelp';
 import ResendButton from './ResendButton';
 
@@ -93,7 +93,7 @@ export default function SmsCodeForm({
         placeholder={'–'.repeat(SMS_CODE_LENGTH)}
         autoFocus
         autoComplete="one-time-code"
-        keyboardType="number-pad"
+        inputMode="numeric"
         maxFontSizeMultiplier={1.3}
         style={styles.code}
         onSubmitEditing={() => handleVerify()}

@@ -4,10 +4,10 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { formatDate } from '@/utils/formatDate';
 import type { NoticeSummary } from '@contract/notices';
 
-type NoticeButton = { accessibilityLabel: string; onPress: () => void };
+type NoticeButtonProps = { accessibilityLabel: string; onPress: () => void };
 
 /** The props of a row or card that opens `notice`. */
-export function useNoticeButton(notice: NoticeSummary): NoticeButton {
+export function useNoticeButtonProps(notice: NoticeSummary): NoticeButtonProps {
   const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const labelParts = [

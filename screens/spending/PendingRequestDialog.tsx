@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import Banner from '@/components/Banner';
@@ -10,10 +10,10 @@ import { playHaptic } from '@/utils/haptics';
 import type { PendingRequest, SpendingName } from '@services/pendingRequestService';
 import type { SpendingOutcome } from '@services/spendingService';
 
-import { createResultState } from './createResultState';
+import { createResultAction } from './createResultAction';
 import NotSpentDialog from './NotSpentDialog';
 
-/** Mounted while a member is signed in. Reports on a spending request that got no answer. */
+/** Mounted while a member is signed in. Reports on a spending request that got no response. */
 export default function PendingRequestDialog(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export default function PendingRequestDialog(): ReactElement | null {
     playHaptic(outcome.status === 'completed' ? 'success' : 'error');
     setWasCancelled(outcome.status === 'cancelled');
     if (outcome.status === 'completed') {
-      navigation.dispatch(CommonActions.reset(createResultState(outcome.response)));
+      navigation.dispatch(createResultAction(outcome.response));
     }
   }
 

@@ -14,17 +14,22 @@ import Svg from 'react-native-svg';
 
 import { outline } from '@/components/drawings/palette';
 
-import { CHEST_VIEW_BOX, chestDrawings } from './chestDrawings';
+import { DRAWING_VIEW_BOX, boxDrawings } from './boxDrawings';
 
 const SHAKE_ANGLE_DEGREES = 6;
 const SHAKE_TIMING = { duration: 75 };
-const SWELL_TIMING = { duration: 1_200 };
+const SCALE_UP_TIMING = { duration: 1_200 };
 const OPENING_SPRING = { duration: 500, dampingRatio: 0.55 };
 const CLOSING_TIMING = { duration: 200 };
 
-type ChestProps = { size: number; isShaking: boolean; isOpen: boolean; hasCoins: boolean };
+type AnimatedBoxProps = { size: number; isShaking: boolean; isOpen: boolean; hasCoins: boolean };
 
-export default function Chest({ size, isShaking, isOpen, hasCoins }: ChestProps): ReactElement {
+export default function AnimatedBox({
+  size,
+  isShaking,
+  isOpen,
+  hasCoins,
+}: AnimatedBoxProps): ReactElement {
   const angle = useSharedValue(0);
   const scale = useSharedValue(1);
   /** 0 is closed, 0.5 shows the lid edge-on, and 1 is open. */
@@ -32,13 +37,13 @@ export default function Chest({ size, isShaking, isOpen, hasCoins }: ChestProps)
 
   useEffect(() => {
     if (isShaking) {
-      const swing = withSequence(
+      const shakeCycle = withSequence(
         withTiming(SHAKE_ANGLE_DEGREES, SHAKE_TIMING),
         withTiming(-SHAKE_ANGLE_DEGREES, SHAKE_TIMING),
         withTiming(0, SHAKE_TIMING),
       );
-      angle.set(withRepeat(swing, -1));
-      scale.set(withTiming(1.12, SWELL_TIMING));
+      angle.set(withRepeat(shakeCycle, -1));
+      scale.set(withTiming(1.12, SCALE_UP_TIMING));
     } else {
       angle.set(withTiming(0, SHAKE_TIMING));
       scale.set(withSpring(1, OPENING_SPRING));
@@ -49,7 +54,7 @@ export default function Chest({ size, isShaking, isOpen, hasCoins }: ChestProps)
     lidProgress.set(isOpen ? withSpring(1, OPENING_SPRING) : withTiming(0, CLOSING_TIMING));
   }, [isOpen, lidProgress]);
 
-  const chestStyle = useAnimatedStyle(() => ({
+  const boxStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${angle.get()}deg` }, { scale: scale.get() }],
   }));
   const closedLidStyle = useAnimatedStyle(() => ({
@@ -67,7 +72,7 @@ export default function Chest({ size, isShaking, isOpen, hasCoins }: ChestProps)
   ): ReactElement {
     return (
       <Animated.View style={[StyleSheet.absoluteFill, style]}>
-        <Svg width={size} height={size} viewBox={CHEST_VIEW_BOX} strokeWidth={2.4} {...outline}>
+        <Svg width={size} height={size} viewBox={DRAWING_VIEW_BOX} strokeWidth={2.4} {...outline}>
           {shapes}
         </Svg>
       </Animated.View>
@@ -75,16 +80,16 @@ export default function Chest({ size, isShaking, isOpen, hasCoins }: ChestProps)
   }
 
   return (
-    <Animated.View style={[{ width: size, height: size }, chestStyle]}>
+    <Animated.View style={[{ width: size, height: size }, boxStyle]}>
       {renderLayer(
         <>
-          {chestDrawings.openLid}
-          {hasCoins && chestDrawings.coins}
+          {boxDrawings.openLid}
+          {hasCoins && boxDrawings.coins}
         </>,
         openLidStyle,
       )}
-      {renderLayer(chestDrawings.base)}
-      {renderLayer(chestDrawings.closedLid, closedLidStyle)}
+      {renderLayer(boxDrawings.base)}
+      {renderLayer(boxDrawings.closedLid, closedLidStyle)}
     </Animated.View>
   );
 }

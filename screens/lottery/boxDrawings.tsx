@@ -2,8 +2,8 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '@/components/drawings/palette';
 
-/** The hinge, at y=30, is the centre of this box, so scaling a lid vertically turns it on the hinge. */
-export const CHEST_VIEW_BOX = '0 -2 64 64';
+/** Centred on the hinge at y=30, so that scaling a lid vertically turns it on the hinge. */
+export const DRAWING_VIEW_BOX = '0 -2 64 64';
 
 const COIN_CENTERS = [
   [26, 21],
@@ -17,7 +17,7 @@ const COIN_CENTERS = [
   [49.5, 30],
 ];
 
-export const chestDrawings = {
+export const boxDrawings = {
   base: (
     <>
       <Path d="M8 30h48v20a4 4 0 0 1-4 4H12a4 4 0 0 1-4-4z" fill={palette.wood} />

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import Banner from '@/components/Banner';
 import Button from '@/components/Button';
 import { useTranslation } from '@/hooks/useTranslation';
-import TownContactButtons from '@screens/auth/TownContactButtons';
+
+import TownContactButtons from './TownContactButtons';
 
 export default function CodeTroubleHelp(): ReactElement {
   const { t } = useTranslation();
