@@ -8,9 +8,7 @@ import { firestore } from '../database/firestore';
 import { ledgerRows } from '../ledger/rows';
 import { createCsvResponse, formatSchema } from './csv';
 import { periodSchema, type Period } from './period';
-import { filterByPeriod, ISSUE_ROW_TYPES, sumRows, type RowQuery } from './rowQueries';
-
-const SPENDING_ROW_TYPES = ['payment', 'exchange', 'support', 'goods'] as const;
+import { filterByPeriod, sumRows, type RowQuery } from './rowQueries';
 
 const pointsReportSchema = z.object({
   openingPoints: z.int().describe('The points in all wallets before the period'),
@@ -37,18 +35,8 @@ const pointsReportSchema = z.object({
 });
 type PointsReport = z.infer<typeof pointsReportSchema>;
 
-async function sumTypes<Type extends RowType>(
-  types: readonly Type[],
-  query: RowQuery,
-  transaction: Transaction,
-): Promise<Record<Type | 'total', number>> {
-  const entries: [string, number][] = [];
-  for (const type of types) {
-    const { amount } = await sumRows(query.where('type', '==', type), transaction);
-    entries.push([type, Math.abs(amount)]);
-  }
-  const total = entries.reduce((sum, [, points]) => sum + points, 0);
-  return Object.fromEntries([...entries, ['total', total]]);
+function addTotal<Key extends string>(sums: Record<Key, number>): Record<Key | 'total', number> {
+  return { ...sums, total: Object.values<number>(sums).reduce((sum, value) => sum + value) };
 }
 
 /**
@@ -60,12 +48,23 @@ async function readPointsReport(period: Period, transaction: Transaction): Promi
     Math.abs((await sumRows(query, transaction)).amount);
   const pointRows = ledgerRows.where('currency', '==', 'points');
   const periodRows = filterByPeriod(pointRows, period);
+  const sumType = (type: RowType) => sumAmounts(periodRows.where('type', '==', type));
   const adjustments = periodRows.where('type', '==', 'adjustment');
   return {
     openingPoints: await sumAmounts(pointRows.where('localDate', '<', period.from)),
-    issued: await sumTypes(ISSUE_ROW_TYPES, periodRows, transaction),
-    spent: await sumTypes(SPENDING_ROW_TYPES, periodRows, transaction),
-    refundedPoints: await sumAmounts(periodRows.where('type', '==', 'refund')),
+    issued: addTotal({
+      purchase_earn: await sumType('purchase_earn'),
+      event_earn: await sumType('event_earn'),
+      survey: await sumType('survey'),
+      lottery_win: await sumType('lottery_win'),
+    }),
+    spent: addTotal({
+      payment: await sumType('payment'),
+      exchange: await sumType('exchange'),
+      support: await sumType('support'),
+      goods: await sumType('goods'),
+    }),
+    refundedPoints: await sumType('refund'),
     correctedPoints: await sumAmounts(adjustments.where('actorType', '==', 'operator')),
     forfeitedPoints: await sumAmounts(adjustments.where('actorType', '==', 'member')),
     outstandingPoints: await sumAmounts(pointRows.where('localDate', '<=', period.to)),
