@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { BackHandler, Modal, StyleSheet, View } from 'react-native';
 
 import { DialogContext, type DialogRegistry, type OpenDialog } from '@/contexts/DialogContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -36,6 +36,12 @@ export default function OverlayProvider({ children }: OverlayProviderProps): Rea
   const activeDialog = isOnline ? dialogs.at(-1) : undefined;
   const isModalOpen = !isOnline || dialogs.length > 0;
 
+  // An open Modal takes Android's back button from the navigator and from the system.
+  function handleBackPress(): void {
+    if (isOnline) activeDialog?.onDismiss?.();
+    else BackHandler.exitApp();
+  }
+
   return (
     <DialogContext value={registry}>
       {children}
@@ -44,7 +50,7 @@ export default function OverlayProvider({ children }: OverlayProviderProps): Rea
           transparent
           statusBarTranslucent
           navigationBarTranslucent
-          onRequestClose={() => activeDialog?.onDismiss?.()}
+          onRequestClose={handleBackPress}
         >
           {/* A covered dialog stays mounted, so that it keeps what the member typed. */}
           {dialogs.map((dialog) => (

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Modal, Platform } from 'react-native';
 
 import { showToast } from '@/utils/toast';
 
+import { submitSignIn } from '../support/app/signInActions';
 import { createMember } from '../support/builders/members';
 import { createShop } from '../support/builders/town';
 import { renderApp } from '../support/renderApp';
@@ -53,12 +54,24 @@ describe('the offline overlay', () => {
 
 if (Platform.OS === 'android') {
   describe('Android back', () => {
-    it('closes a dialog', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+    beforeEach(() => exitApp.mockClear());
+
+    it('closes a dialog, and not the app', async () => {
       const phone = await openAreaDialog();
 
       await phone.pressBack();
 
       expect(screen.queryByText('Choose an area')).toBeNull();
+      expect(exitApp).not.toHaveBeenCalled();
+    });
+
+    it('exits the app from the offline overlay', async () => {
+      const phone = await renderApp({ device: { isOnline: false } });
+
+      await phone.pressBack();
+
+      expect(exitApp).toHaveBeenCalledTimes(1);
     });
 
     it('does not close the offline overlay', async () => {
@@ -127,12 +140,10 @@ describe('a link', () => {
   });
 
   it('opens after sign-in when it arrived while signed out', async () => {
-    const { email, password } = await createMember();
+    const member = await createMember();
     const phone = await renderApp({ launchLink: 'machikagi://history' });
 
-    fireEvent.changeText(screen.getByLabelText('E-mail address'), email);
-    fireEvent.changeText(screen.getByLabelText('Password'), password);
-    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    await submitSignIn(phone, member);
 
     expect(await screen.findByText('No history yet')).toBeOnTheScreen();
     expect(phone.getRouteName()).toBe('History');
