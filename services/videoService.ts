@@ -5,6 +5,8 @@ export type VideoViewProps = {
   isMuted: boolean;
   isPaused: boolean;
   onProgress: (positionSeconds: number) => void;
+  /** The system paused the video, as for a call. Setting `isPaused` and clearing it resumes it. */
+  onSystemPause: () => void;
   onEnd: () => void;
   onError: () => void;
 };

@@ -22,7 +22,8 @@ export type DeviceState = Record<PermissionName, PermissionState> & {
   launchMessage: PushMessage | null;
 };
 
-export type VideoEvent = { type: 'end' | 'error' } | { type: 'progress'; positionSeconds: number };
+export type VideoEvent =
+  { type: 'systemPause' | 'end' | 'error' } | { type: 'progress'; positionSeconds: number };
 
 type Emitter<Event> = {
   subscribe(listener: (event: Event) => void): () => void;

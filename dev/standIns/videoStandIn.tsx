@@ -6,15 +6,16 @@ import type { VideoService, VideoViewProps } from '@services/videoService';
 import type { Device } from './device';
 
 export function createVideoStandIn({ videoEvents }: Device): VideoService {
-  function VideoView({ onProgress, onEnd, onError, ...playback }: VideoViewProps) {
+  function VideoView({ onProgress, onSystemPause, onEnd, onError, ...playback }: VideoViewProps) {
     useEffect(
       () =>
         videoEvents.subscribe((event) => {
           if (event.type === 'progress') onProgress(event.positionSeconds);
+          else if (event.type === 'systemPause') onSystemPause();
           else if (event.type === 'end') onEnd();
           else onError();
         }),
-      [onProgress, onEnd, onError],
+      [onProgress, onSystemPause, onEnd, onError],
     );
 
     // `playback` is passed on so that tests can assert on url, isMuted and isPaused.

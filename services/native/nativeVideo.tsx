@@ -1,18 +1,22 @@
-import { useEventListener } from 'expo';
+import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView as PlayerView, type VideoPlayer } from 'expo-video';
-import { useEffect, type ReactElement } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { VideoService, VideoViewProps } from '../videoService';
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;
+
+// expo-video has no event for a pause by the system, which leaves the player ready but not playing.
+// The same state occurs briefly at the start, after buffering and at the end.
+const SYSTEM_PAUSE_DELAY_MS = 1000;
 
 function setMuted(player: VideoPlayer, isMuted: boolean): void {
   player.muted = isMuted;
 }
 
 function VideoView(props: VideoViewProps): ReactElement {
-  const { url, isMuted, isPaused, onProgress, onEnd, onError } = props;
+  const { url, isMuted, isPaused, onProgress, onSystemPause, onEnd, onError } = props;
   const player = useVideoPlayer(url, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
     // An AirPlay receiver has its own controls, with which the member could seek.
@@ -21,23 +25,24 @@ function VideoView(props: VideoViewProps): ReactElement {
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => onProgress(currentTime));
   useEventListener(player, 'playToEnd', () => onEnd());
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') onError();
+  useEventListener(player, 'statusChange', (event) => {
+    if (event.status === 'error') onError();
   });
 
   useEffect(() => setMuted(player, isMuted), [player, isMuted]);
   useEffect(() => {
-    if (isPaused) {
-      player.pause();
-      return;
-    }
-    player.play();
-    // A phone call or Siri pauses the player, which has no controls with which to resume.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') player.play();
-    });
-    return () => subscription.remove();
+    if (isPaused) player.pause();
+    else player.play();
   }, [player, isPaused]);
+
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
+  const handleSystemPause = useEffectEvent(onSystemPause);
+  useEffect(() => {
+    if (isPaused || isPlaying || status !== 'readyToPlay') return;
+    const timer = setTimeout(() => handleSystemPause(), SYSTEM_PAUSE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isPaused, isPlaying, status]);
 
   return (
     <PlayerView

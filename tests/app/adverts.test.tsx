@@ -63,6 +63,28 @@ describe('while an advert plays', () => {
     expect(screen.getByTestId('video')).toHaveProp('isPaused', false);
   });
 
+  describe('after a pause by the system', () => {
+    beforeEach(() => phone.pauseVideoBySystem());
+
+    it('stays paused', () => {
+      expect(screen.getByTestId('video')).toHaveProp('isPaused', true);
+    });
+
+    it('resumes when the member keeps watching', async () => {
+      await pressButton(phone, 'Keep watching');
+
+      expect(screen.getByTestId('video')).toHaveProp('isPaused', false);
+    });
+
+    it('also resumes from the warning before closing', async () => {
+      await pressButton(phone, 'Close');
+
+      await pressButton(phone, 'Keep watching');
+
+      expect(screen.getByTestId('video')).toHaveProp('isPaused', false);
+    });
+  });
+
   it('grants nothing when the member leaves', async () => {
     await pressButton(phone, 'Close');
 

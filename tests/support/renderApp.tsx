@@ -122,6 +122,7 @@ export async function renderApp({ language = 'en', ...options }: RenderOptions =
     emitPush: (message: PushMessage) => runAndWait(() => device.pushMessages.emit(message)),
     advanceVideo: (positionSeconds: number) =>
       emitVideoEvent({ type: 'progress', positionSeconds }),
+    pauseVideoBySystem: () => emitVideoEvent({ type: 'systemPause' }),
     finishVideo: () => emitVideoEvent({ type: 'end' }),
     failVideo: () => emitVideoEvent({ type: 'error' }),
     openLink: (url: string) => runAndWait(() => openLink(url)),

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import ArtworkTile from '@/components/ArtworkTile';
+import Button from '@/components/Button';
 import IconButton from '@/components/IconButton';
 import ProgressBar from '@/components/ProgressBar';
 import { useServices } from '@/contexts/ServicesContext';
@@ -23,9 +24,16 @@ export default function AdvertPlayer({ advert, onEnd, onError }: AdvertPlayerPro
   const { VideoView } = useServices().video;
   const [isMuted, setIsMuted] = useState(false);
   const [positionSeconds, setPositionSeconds] = useState(0);
+  const [isPausedBySystem, setIsPausedBySystem] = useState(false);
   const leaveGuard = useLeaveGuard(true);
+  const isPaused = isPausedBySystem || leaveGuard.isBlocking;
   // The file can run a fraction of a second longer than its registered duration.
   const remainingSeconds = Math.max(Math.ceil(advert.durationSeconds - positionSeconds), 1);
+
+  function handleResume(): void {
+    setIsPausedBySystem(false);
+    leaveGuard.cancelAction();
+  }
 
   const header = (
     <>
@@ -74,12 +82,13 @@ export default function AdvertPlayer({ advert, onEnd, onError }: AdvertPlayerPro
       <VideoView
         url={advert.videoUrl}
         isMuted={isMuted}
-        isPaused={leaveGuard.isBlocking}
+        isPaused={isPaused}
         onProgress={setPositionSeconds}
+        onSystemPause={() => setIsPausedBySystem(true)}
         onEnd={onEnd}
         onError={onError}
       />
-      {positionSeconds === 0 && (
+      {positionSeconds === 0 && !isPaused && (
         <ActivityIndicator
           aria-hidden
           size="large"
@@ -87,8 +96,18 @@ export default function AdvertPlayer({ advert, onEnd, onError }: AdvertPlayerPro
           style={StyleSheet.absoluteFill}
         />
       )}
+      {isPausedBySystem && !leaveGuard.isBlocking && (
+        <View style={[styles.resume, { backgroundColor: colors.scrim }]}>
+          <Button
+            label={t('quests.advert.keepWatching')}
+            variant="amber"
+            icon="play"
+            onPress={handleResume}
+          />
+        </View>
+      )}
       <LeaveDialog
-        guard={leaveGuard}
+        guard={{ ...leaveGuard, cancelAction: handleResume }}
         title={t('quests.advert.leaveTitle')}
         message={t('quests.advert.leaveMessage')}
         stayLabel={t('quests.advert.keepWatching')}
@@ -99,6 +118,7 @@ export default function AdvertPlayer({ advert, onEnd, onError }: AdvertPlayerPro
 
 const styles = StyleSheet.create({
   sponsor: { flex: 1 },
+  resume: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   countdown: {
     flexDirection: 'row',
     alignItems: 'center',
