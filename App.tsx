@@ -9,6 +9,7 @@ import { ServicesContext } from '@/contexts/ServicesContext';
 import SessionProvider from '@/contexts/SessionProvider';
 import { useAppResources } from '@/hooks/useAppResources';
 import { useTheme } from '@/hooks/useTheme';
+import LaunchTimeoutMessage from '@/navigation/LaunchTimeoutMessage';
 import CrashScreen from '@screens/CrashScreen';
 import RootNavigator from '@screens/RootNavigator';
 import type { Services } from '@services/services';
@@ -31,6 +32,7 @@ export default function App({ services }: AppProps): ReactElement | null {
           <ServicesContext value={services}>
             <SessionProvider>
               <RootNavigator />
+              <LaunchTimeoutMessage />
             </SessionProvider>
           </ServicesContext>
         </ErrorBoundary>

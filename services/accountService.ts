@@ -3,9 +3,10 @@ import { updatePassword } from 'firebase/auth';
 import type { CallableResponse } from '@contract/callables';
 import type { Locale } from '@contract/primitives';
 
-import { callFunction, withTimeout } from './apiClient';
+import { callFunction } from './apiClient';
 import { enterSession, leaveSession, signInWithPassword } from './authService';
 import type { FirebaseClients } from './firebaseClients';
+import { withTimeout } from './timeout';
 
 /** Signs the session's own member in on the password client. */
 export function reauthenticateMember(clients: FirebaseClients, password: string): Promise<void> {

@@ -10,8 +10,7 @@ import type { Locale } from '@contract/primitives';
 import { refusalDetailsSchema, type RefusalDetails } from '@contract/refusals';
 
 import type { FirebaseClient } from './firebaseClients';
-
-const REQUEST_TIMEOUT_MS = 10_000;
+import { REQUEST_TIMEOUT_MS, withTimeout } from './timeout';
 
 /** The server answered with a 4xx and changed nothing. After any other error the outcome is unknown. */
 export class RefusedError extends Error {
@@ -27,19 +26,6 @@ function toCallError(name: CallableName, error: unknown): unknown {
   if (!(error instanceof FunctionsError)) return error;
   const details = refusalDetailsSchema.safeParse(error.details);
   return details.success ? new RefusedError(name, details.data) : error;
-}
-
-export async function withTimeout<Result>(operation: Promise<Result>): Promise<Result> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    const error = new Error(`No response within timeoutMs=${REQUEST_TIMEOUT_MS}`);
-    timer = setTimeout(() => reject(error), REQUEST_TIMEOUT_MS);
-  });
-  try {
-    return await Promise.race([operation, timeout]);
-  } finally {
-    clearTimeout(timer);
-  }
 }
 
 export async function callFunction<Name extends CallableName>(

@@ -11,10 +11,11 @@ import type { CallableResponse } from '@contract/callables';
 import type { Locale } from '@contract/primitives';
 import type { RefusalReason } from '@contract/refusals';
 
-import { callFunction, RefusedError, withTimeout } from './apiClient';
+import { callFunction, RefusedError } from './apiClient';
 import { getAuthErrorReason } from './authErrors';
 import type { FirebaseClients } from './firebaseClients';
 import { createIdempotencyKey } from './idempotencyKey';
+import { withTimeout } from './timeout';
 
 export type Credentials = { email: string; password: string };
 

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 
-import { withTimeout } from '../apiClient';
 import type { LocationService, PositionResult } from '../locationService';
+import { withTimeout } from '../timeout';
 import { toPermissionState } from './toPermissionState';
 
 async function getPosition(): Promise<PositionResult> {
