@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { PermissionService, PermissionState } from '@services/permissions';
+
+import { useAppActivation } from './useAppActivation';
 
 type Permission = {
   /** Null until the first reading. */
@@ -13,14 +14,11 @@ type Permission = {
 export function usePermission(service: PermissionService): Permission {
   const [permission, setPermission] = useState<PermissionState | null>(null);
 
-  useEffect(() => {
-    const readPermission = () => void service.getPermission().then(setPermission);
-    readPermission();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') readPermission();
-    });
-    return () => subscription.remove();
+  const readPermission = useCallback(() => {
+    void service.getPermission().then(setPermission);
   }, [service]);
+  useEffect(readPermission, [readPermission]);
+  useAppActivation(readPermission);
 
   const requestPermission = useCallback(async () => {
     const result = await service.requestPermission();
