@@ -1,7 +1,8 @@
+import { getLocalDate } from '@contract/japanTime';
+
 import type { PasswordSignIn } from '../client/auth';
 import { setClock } from '../client/control';
 import type { Member } from '../client/members';
-import { getLocalDate } from '@contract/japanTime';
 import type { DemoShop } from './seedShops';
 
 const DAY_MS = 24 * 60 * 60_000;

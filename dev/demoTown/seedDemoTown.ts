@@ -2,6 +2,7 @@ import { getFunctionsUrl } from '../client/addresses';
 import { callAdmin } from '../client/admin';
 import { registerOperator, resetClock, resetServer } from '../client/control';
 import { signUpMember } from '../client/members';
+import { EMULATOR_HOST } from '../emulatorConfig';
 import logins from '../logins.json';
 import { getDemoShop, setDemoClock, type DemoTown } from './demoTown';
 import { seedExchange } from './seedExchange';
@@ -16,7 +17,7 @@ import { DEMO_TOWN_SETTINGS } from './townSettings';
  * Replaces the emulators' data with the demo town, through the admin API and the callables.
  * `clientHost` is the address at which the phone or browser reaches this computer.
  */
-export async function seedDemoTown(clientHost = '127.0.0.1'): Promise<DemoTown> {
+export async function seedDemoTown(clientHost = EMULATOR_HOST): Promise<DemoTown> {
   await resetServer();
   await setDemoClock(-45, '09:00');
 

@@ -33,7 +33,7 @@ type RunningProcess = {
   child: ChildProcess;
   /** Null if a signal ended the process. */
   exitCode: Promise<number | null>;
-  stop(): Promise<void>;
+  stopProcess(): Promise<void>;
 };
 
 /** Starts a process that ends with the script at the latest. `options.env` adds to the script's. */
@@ -48,12 +48,12 @@ export function startProcess(
   const exitCode = new Promise<number | null>((resolve, reject) =>
     child.once('exit', resolve).once('error', reject),
   );
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     // SIGINT lets the Firebase CLI stop the Java process that it started.
     if (child.kill('SIGINT')) await exitCode;
   }
-  addCleanup(stop);
-  return { child, exitCode, stop };
+  addCleanup(stopProcess);
+  return { child, exitCode, stopProcess };
 }
 
 /** Runs a command to its end with its output shown, and throws if it fails. */

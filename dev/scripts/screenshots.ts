@@ -40,10 +40,11 @@ async function loadScenarios(filters: string[]): Promise<Scenario[]> {
 }
 
 function selectVariants(names: string[] | undefined): Variant[] {
-  return (names ?? VARIANTS.map(({ name }) => name)).map((name) => {
+  const allNames = VARIANTS.map(({ name }) => name);
+  return (names ?? allNames).map((name) => {
     const variant = VARIANTS.find((candidate) => candidate.name === name);
     if (variant) return variant;
-    throw new Error(`Unknown variant ${name}. Use: ${VARIANTS.map((v) => v.name).join(', ')}`);
+    throw new Error(`Unknown variant ${name}. Use: ${allNames.join(', ')}`);
   });
 }
 
@@ -111,7 +112,7 @@ runScript(async () => {
       }
     }
     for (const variant of variants) {
-      const images = screenshots.filter((shot) => shot.variant === variant);
+      const images = screenshots.filter((screenshot) => screenshot.variant === variant);
       const imagePaths = images.map(({ imagePath }) => imagePath);
       const pathPrefix = path.join('screenshots', 'sheets', `${area}-${variant.name}`);
       await writeContactSheets(browser, imagePaths, variant.viewport.width, pathPrefix);

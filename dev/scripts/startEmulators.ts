@@ -28,7 +28,7 @@ type EmulatorOptions = {
 };
 
 export type Emulators = {
-  stop(): Promise<void>;
+  stopProcess(): Promise<void>;
   /** Rejects when the emulators end. */
   waitForExit(): Promise<never>;
 };
@@ -62,7 +62,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
 
   const names = emulators.map(([name]) => name);
   console.log(`Starting the emulators: ${names.join(', ')}`);
-  const { child, exitCode, stop } = startProcess(
+  const { child, exitCode, stopProcess } = startProcess(
     'firebase',
     [
       'emulators:start',
@@ -96,5 +96,5 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
     });
   });
   await Promise.race([ready, waitForExit()]);
-  return { stop, waitForExit };
+  return { stopProcess, waitForExit };
 }

@@ -17,19 +17,22 @@ const STAGES = [
 
 const PROJECT_NAMES = STAGES.flatMap((stage) => stage.projects);
 
+/** An empty `requestedNames` requests every name. */
+function filterRequested(names: string[], requestedNames: string[]): string[] {
+  return names.filter((name) => requestedNames.length === 0 || requestedNames.includes(name));
+}
+
 /** Arguments are project names, paths under tests/, and any other Jest options. */
 runScript(async () => {
   const args = process.argv.slice(2);
   const requestedProjects = args.filter((arg) => PROJECT_NAMES.includes(arg));
   const jestArgs = args.filter((arg) => !PROJECT_NAMES.includes(arg));
   const requestedDirectories = jestArgs.flatMap((arg) => /tests\/(\w+)/.exec(arg)?.[1] ?? []);
-  const select = (names: string[], requested: string[]) =>
-    names.filter((name) => requested.length === 0 || requested.includes(name));
 
   const stages = STAGES.map((stage) => ({
     ...stage,
-    projects: select(stage.projects, requestedProjects),
-    directories: select(stage.directories, requestedDirectories),
+    projects: filterRequested(stage.projects, requestedProjects),
+    directories: filterRequested(stage.directories, requestedDirectories),
   })).filter((stage) => stage.projects.length > 0 && stage.directories.length > 0);
   if (stages.length === 0) throw new Error(`No tests match: ${args.join(' ')}`);
   if (stages.some((stage) => stage.projects.includes('smoke'))) getChromiumPath();
@@ -42,7 +45,7 @@ runScript(async () => {
         failedProjects.push(project),
       );
     }
-    await emulators?.stop();
+    await emulators?.stopProcess();
   }
   if (failedProjects.length > 0) throw new Error(`Failed: ${failedProjects.join(', ')}`);
 });

@@ -10,7 +10,7 @@ import {
   sumAmounts,
 } from './model';
 
-/** Bypasses the server's schemas, which would refuse to read the very faults that are sought. */
+/** Bypasses the server's schemas, which would refuse to read the invalid documents that these checks detect. */
 async function readDocumentsById(collectionName) {
   const { docs } = await firestore.collection(collectionName).get();
   return Object.fromEntries(docs.map((document) => [document.id, document.data()]));
@@ -42,11 +42,11 @@ function* checkEffects(memberId, storedRows, expectedRows) {
 }
 
 const ROW_COUNT_LIMITS = {
-  video: { limit: DAILY_ADVERT_LIMIT, per: ['localDate'] },
-  health: { limit: DAILY_ADVERT_LIMIT, per: ['localDate'] },
-  town: { limit: 1, per: ['localDate', 'refId'] },
-  event_earn: { limit: 1, per: ['refId'] },
-  survey: { limit: 1, per: ['refId'] },
+  video: { limit: DAILY_ADVERT_LIMIT, groupBy: ['localDate'] },
+  health: { limit: DAILY_ADVERT_LIMIT, groupBy: ['localDate'] },
+  town: { limit: 1, groupBy: ['localDate', 'refId'] },
+  event_earn: { limit: 1, groupBy: ['refId'] },
+  survey: { limit: 1, groupBy: ['refId'] },
 };
 
 function* checkMemberLimits(rows) {
@@ -59,8 +59,8 @@ function* checkMemberLimits(rows) {
     if (Math.abs(offsetPoints) > Math.abs(amount)) {
       yield `Row ${transactionNumber} of ${amount} points is offset by ${offsetPoints}`;
     }
-    const { limit = Infinity, per = [] } = ROW_COUNT_LIMITS[type] ?? {};
-    const group = { type, ...Object.fromEntries(per.map((field) => [field, row[field]])) };
+    const { limit = Infinity, groupBy = [] } = ROW_COUNT_LIMITS[type] ?? {};
+    const group = { type, ...Object.fromEntries(groupBy.map((field) => [field, row[field]])) };
     if (filterRows(rows, group).length > limit) {
       yield `${row.memberId} has more than ${limit} rows of ${JSON.stringify(group)}`;
     }

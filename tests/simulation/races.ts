@@ -5,7 +5,7 @@ import { createPurchaseCredit, createRefund } from './operatorCommands';
 import { addItem } from './town';
 import { generateCommand } from './workload';
 
-function getRichestPhones({ model, phones }, count) {
+function getHighestBalancePhones({ model, phones }, count) {
   const getPoints = (phone) => model.members[phone.uid].points;
   return phones.toSorted((first, second) => getPoints(second) - getPoints(first)).slice(0, count);
 }
@@ -16,18 +16,19 @@ function createLargePayment({ model, random, shops }, phone) {
   return createPayment(phone, random.pickItem(shops), amount);
 }
 
-/** Issues points until the shop has room for one more of the largest credits, but not for two. */
+/** Issues points until the shop's daily limit allows at most one more of the largest credits. */
 async function createCreditsAtShopLimit(simulation) {
   const { model, random, shops } = simulation;
   const { yenPerPoint, maxPointsPerPurchase, maxPointsPerShopDay } = SETTINGS;
   const shop = random.pickItem(shops);
-  const getRoom = () => maxPointsPerShopDay - getIssuedPoints(model.rows, shop.id, getToday(model));
-  const phones = getRichestPhones(simulation, 2);
+  const getIssuablePoints = () =>
+    maxPointsPerShopDay - getIssuedPoints(model.rows, shop.id, getToday(model));
+  const phones = getHighestBalancePhones(simulation, 2);
   const createCredit = (phone, points) => createPurchaseCredit(phone, shop, points * yenPerPoint);
-  while (getRoom() > maxPointsPerPurchase) {
+  while (getIssuablePoints() > maxPointsPerPurchase) {
     await deliverCommand(simulation, createCredit(phones[0], maxPointsPerPurchase));
   }
-  return phones.map((phone) => createCredit(phone, Math.max(1, getRoom())));
+  return phones.map((phone) => createCredit(phone, Math.max(1, getIssuablePoints())));
 }
 
 /** Each returns the commands to send at once. The run takes them in turn. */
@@ -42,19 +43,19 @@ export const RACES = {
   },
 
   overdraftRace(simulation) {
-    const [phone] = getRichestPhones(simulation, 1);
+    const [phone] = getHighestBalancePhones(simulation, 1);
     return [createLargePayment(simulation, phone), createLargePayment(simulation, phone)];
   },
 
   async lastStockRace(simulation) {
     const item = await addItem(simulation, { kind: 'goods', pricePoints: 10, stock: 1 });
-    return getRichestPhones(simulation, 2).map((phone) => createExchange(phone, item));
+    return getHighestBalancePhones(simulation, 2).map((phone) => createExchange(phone, item));
   },
 
   shopLimitRace: createCreditsAtShopLimit,
 
   async refundRace(simulation) {
-    const [phone] = getRichestPhones(simulation, 1);
+    const [phone] = getHighestBalancePhones(simulation, 1);
     const { receipt } = await deliverCommand(simulation, createLargePayment(simulation, phone));
     if (!receipt) return [];
     const { transactionNumber, amount } = receipt;

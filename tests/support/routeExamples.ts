@@ -20,7 +20,7 @@ const imageUrl = 'https://media.example.jp/photo.jpg';
 const page = { limit: 10 };
 const period = { from: '2027-01-01', to: '2099-12-31' };
 const noticeFields = { title: 'Sale', body: 'On Sunday', imageUrl, publishedAt: instant };
-const placesFile = 'id,name,address,lat,lng,hours\r\n,Clock Tower,1-2 Honmachi,36.3,137.9,9-17';
+const importCsv = 'id,name,address,lat,lng,hours\r\n,Clock Tower,1-2 Honmachi,36.3,137.9,9-17';
 
 async function createCredit(shop) {
   return creditPurchase(await getTownOperator(), await createMember(), shop, 1_000);
@@ -46,25 +46,25 @@ async function createMemberWithoutSignIn() {
 }
 
 /** `createTarget` returns the record whose fields fill the parameters of the path. */
-function withTarget(createTarget, request = {}) {
+function createTargetExample(createTarget, request = {}) {
   return async (shop) => ({ params: await createTarget(shop), ...request });
 }
 
-function withShop(request) {
-  return withTarget((shop) => shop, request);
+function createShopExample(request) {
+  return createTargetExample((shop) => shop, request);
 }
 
-function withMember(request) {
-  return withTarget(() => createMember(), request);
+function createMemberExample(request) {
+  return createTargetExample(() => createMember(), request);
 }
 
 function createContentExamples(path, createTarget, fields, creationFields = {}) {
   return {
     [`GET ${path}`]: () => ({ query: page }),
     [`POST ${path}`]: () => ({ body: { ...fields, ...creationFields } }),
-    [`GET ${path}/:id`]: withTarget(createTarget),
-    [`PATCH ${path}/:id`]: withTarget(createTarget, { body: fields }),
-    [`POST ${path}/:id/deactivate`]: withTarget(createTarget),
+    [`GET ${path}/:id`]: createTargetExample(createTarget),
+    [`PATCH ${path}/:id`]: createTargetExample(createTarget, { body: fields }),
+    [`POST ${path}/:id/deactivate`]: createTargetExample(createTarget),
   };
 }
 
@@ -80,13 +80,13 @@ const examples = {
   ...createContentExamples('/v1/notices', (shop) => createNotice({ shopId: shop.id }), noticeFields),
   'GET /v1/notices': (shop) => ({ query: { ...page, shopId: shop.id } }),
   'POST /v1/notices': (shop) => ({ body: { ...noticeFields, shopId: shop.id } }),
-  'POST /v1/events/:id/notice': withTarget(() => createEvent(), { body: noticeFields }),
+  'POST /v1/events/:id/notice': createTargetExample(() => createEvent(), { body: noticeFields }),
 
-  'POST /v1/shops/import': () => ({ query: { dryRun: false }, file: placesFile }),
-  'POST /v1/spots/import': () => ({ query: { dryRun: false }, file: placesFile }),
+  'POST /v1/shops/import': () => ({ query: { dryRun: false }, file: importCsv }),
+  'POST /v1/spots/import': () => ({ query: { dryRun: false }, file: importCsv }),
   'GET /v1/posters': () => ({}),
-  'GET /v1/shops/:id/poster': withShop(),
-  'POST /v1/shops/:id/replace-qr-token': withShop({ body: { reason } }),
+  'GET /v1/shops/:id/poster': createShopExample(),
+  'POST /v1/shops/:id/replace-qr-token': createShopExample({ body: { reason } }),
 
   'GET /v1/settings': () => ({}),
   'PATCH /v1/settings': () => ({ body: { name: 'Town', mapCenter: position, contactEmail: 'office@example.jp', termsUrl: 'https://example.jp/terms', yenPerPoint: 200, smsCountries: ['JP'] } }),
@@ -95,44 +95,44 @@ const examples = {
   'GET /v1/prizes': () => ({}),
   'PUT /v1/prizes': () => ({ body: { prizes: [{ points: 10, weight: 1 }, { points: 0, weight: 9 }] } }),
 
-  'PUT /v1/exchange-items/:id/stock': withTarget(() => createExchangeItem({ stock: 5 }), { body: { expectedStock: 5, stock: 5 } }),
+  'PUT /v1/exchange-items/:id/stock': createTargetExample(() => createExchangeItem({ stock: 5 }), { body: { expectedStock: 5, stock: 5 } }),
   'GET /v1/orders': () => ({ query: { ...page, status: 'awaiting_pickup' } }),
-  'GET /v1/orders/:pickupCode': withTarget(createOrder),
-  'POST /v1/orders/:pickupCode/handover': withTarget(createOrder),
+  'GET /v1/orders/:pickupCode': createTargetExample(createOrder),
+  'POST /v1/orders/:pickupCode/handover': createTargetExample(createOrder),
 
   'POST /v1/credits': async (shop) => ({ body: { type: 'purchase_earn', memberNumber: (await createMember()).memberNumber, shopId: shop.id, purchaseYen: 1_000 } }),
   'POST /v1/events/:id/credits': async () => ({ params: await createEvent(), file: `memberNumber\r\n${(await createMember()).memberNumber}` }),
-  'GET /v1/shops/:id/credits': withShop({ query: { ...page, date: '2027-03-01' } }),
-  'POST /v1/credits/:transactionNumber/reversal': withTarget(createCredit, { body: { reason } }),
-  'POST /v1/credits/:transactionNumber/adjustments': withTarget(createCredit, { body: { amount: 1, reason } }),
-  'GET /v1/shops/:id/payments': withShop({ query: { ...page, date: '2027-03-01' } }),
-  'GET /v1/payments/:transactionNumber': withTarget(createPayment),
-  'POST /v1/payments/:transactionNumber/refunds': withTarget(createPayment, { body: { amount: 1, reason } }),
+  'GET /v1/shops/:id/credits': createShopExample({ query: { ...page, date: '2027-03-01' } }),
+  'POST /v1/credits/:transactionNumber/reversal': createTargetExample(createCredit, { body: { reason } }),
+  'POST /v1/credits/:transactionNumber/adjustments': createTargetExample(createCredit, { body: { amount: 1, reason } }),
+  'GET /v1/shops/:id/payments': createShopExample({ query: { ...page, date: '2027-03-01' } }),
+  'GET /v1/payments/:transactionNumber': createTargetExample(createPayment),
+  'POST /v1/payments/:transactionNumber/refunds': createTargetExample(createPayment, { body: { amount: 1, reason } }),
 
   'GET /v1/settlements': () => ({ query: { month: '2027-03', format: 'csv' } }),
-  'GET /v1/shops/:id/settlement': withShop({ query: { month: '2027-03', format: 'json' } }),
+  'GET /v1/shops/:id/settlement': createShopExample({ query: { month: '2027-03', format: 'json' } }),
   'GET /v1/reports/points': () => ({ query: { ...period, format: 'csv' } }),
   'GET /v1/reports/donations': () => ({ query: { ...period, format: 'csv' } }),
   'GET /v1/reports/open-orders': () => ({ query: { format: 'csv' } }),
-  'GET /v1/reports/surveys/:id': withTarget(() => createSurvey(), { query: { format: 'csv' } }),
+  'GET /v1/reports/surveys/:id': createTargetExample(() => createSurvey(), { query: { format: 'csv' } }),
   'GET /v1/reports/reconciliation': () => ({}),
   'GET /v1/audit-log': (shop) => ({ query: { ...page, ...period, targetId: shop.id } }),
 
   'POST /v1/members/search': () => ({ body: { phoneNumber: '090-1234-5678' } }),
-  'GET /v1/members/:memberNumber': withMember(),
-  'GET /v1/members/:memberNumber/history': withMember({ query: page }),
-  'POST /v1/members/:memberNumber/freeze': withMember({ body: { reason } }),
-  'POST /v1/members/:memberNumber/unfreeze': withMember({ body: { reason } }),
-  'POST /v1/members/:memberNumber/end-session': withMember({ body: { reason } }),
-  'POST /v1/members/:memberNumber/disable-two-step': withMember({ body: { reason } }),
-  'POST /v1/members/:memberNumber/correct-email': withMember({ body: { reason, email: 'corrected@example.jp' } }),
-  'POST /v1/members/:memberNumber/restore-sign-in': withTarget(createMemberWithoutSignIn, { body: { reason, email: 'restored@example.jp' } }),
+  'GET /v1/members/:memberNumber': createMemberExample(),
+  'GET /v1/members/:memberNumber/history': createMemberExample({ query: page }),
+  'POST /v1/members/:memberNumber/freeze': createMemberExample({ body: { reason } }),
+  'POST /v1/members/:memberNumber/unfreeze': createMemberExample({ body: { reason } }),
+  'POST /v1/members/:memberNumber/end-session': createMemberExample({ body: { reason } }),
+  'POST /v1/members/:memberNumber/disable-two-step': createMemberExample({ body: { reason } }),
+  'POST /v1/members/:memberNumber/correct-email': createMemberExample({ body: { reason, email: 'corrected@example.jp' } }),
+  'POST /v1/members/:memberNumber/restore-sign-in': createTargetExample(createMemberWithoutSignIn, { body: { reason, email: 'restored@example.jp' } }),
 
   'GET /v1/me': () => ({}),
   ...createContentExamples('/v1/operators', createOperatorRecord, {}),
   'POST /v1/operators': (shop) => ({ body: { ...createLogin(), role: 'shop', shopIds: [shop.id] } }),
   'PATCH /v1/operators/:id': async (shop) => ({ params: await createOperatorRecord(shop), body: { role: 'shop', shopIds: [shop.id], active: true } }),
-  'POST /v1/operators/:id/password': withTarget(createOperatorRecord, { body: { password: 'another-password' } }),
+  'POST /v1/operators/:id/password': createTargetExample(createOperatorRecord, { body: { password: 'another-password' } }),
 };
 
 export function getRouteName(route) {

@@ -8,7 +8,7 @@ import { TEST_PUSH_MESSAGE } from '../../standIns/testPushMessage';
 const POLL_INTERVAL_MS = 2000;
 const MESSAGE_COUNT = 3;
 
-function getNewest<Message>(outbox: Message[]): Message[] {
+function getNewestMessages<Message>(outbox: Message[]): Message[] {
   return outbox.slice(-MESSAGE_COUNT).reverse();
 }
 
@@ -17,8 +17,8 @@ type Props = { device: Device };
 export default function MessageControls({ device: { pushMessages } }: Props): ReactElement {
   const [{ smsOutbox, pushOutbox }, setServerState] = useState(createInitialState);
   useEffect(() => {
-    const poll = () => getStandInState().then(setServerState, console.warn);
-    const timer = setInterval(poll, POLL_INTERVAL_MS);
+    const loadServerState = () => getStandInState().then(setServerState, console.warn);
+    const timer = setInterval(loadServerState, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 
@@ -26,14 +26,14 @@ export default function MessageControls({ device: { pushMessages } }: Props): Re
     <section>
       <h2>SMS outbox</h2>
       {smsOutbox.length === 0 && <p>Codes that the server sends appear here.</p>}
-      {getNewest(smsOutbox).map(({ phoneE164, text }, index) => (
+      {getNewestMessages(smsOutbox).map(({ phoneE164, text }, index) => (
         <div className="message" key={index}>
           {text}
           <small>{phoneE164}</small>
         </div>
       ))}
       <h2>Push</h2>
-      {[TEST_PUSH_MESSAGE, ...getNewest(pushOutbox)].map(({ title, body, link }, index) => (
+      {[TEST_PUSH_MESSAGE, ...getNewestMessages(pushOutbox)].map(({ title, body, link }, index) => (
         <div className="row" key={index}>
           <span>
             {title}

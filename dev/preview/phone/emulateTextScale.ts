@@ -17,13 +17,13 @@ function getTextProps(element: HTMLElement): TextProps {
 }
 
 function multiplyFontSize(element: HTMLElement, factor: number): void {
-  const multiply = (length: string) =>
+  const multiplyLength = (length: string) =>
     length.endsWith('px') ? `${parseFloat(length) * factor}px` : length;
   // All sizes are read before any is written, because a nested <Text> inherits its size.
   const targets = [element, ...element.querySelectorAll('span')];
   const styles = targets.map((target) => {
     const { fontSize, lineHeight } = getComputedStyle(target);
-    return { fontSize: multiply(fontSize), lineHeight: multiply(lineHeight) };
+    return { fontSize: multiplyLength(fontSize), lineHeight: multiplyLength(lineHeight) };
   });
   targets.forEach((target, index) => Object.assign(target.style, styles[index]));
 }

@@ -100,8 +100,8 @@ function addFault(name: string, fault: Fault, { times = Infinity }: FaultOptions
 function holdCall(name: string, stage: 'request' | 'response') {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  let finish;
-  const finished = new Promise((resolve) => (finish = resolve));
+  let resolveBody;
+  const responseBody = new Promise((resolve) => (resolveBody = resolve));
   let disconnect;
   const disconnected = new Promise((resolve) => (disconnect = resolve));
 
@@ -112,7 +112,7 @@ function holdCall(name: string, stage: 'request' | 'response') {
         stage === 'request'
           ? released.then(send)
           : send().then((heldResponse) => released.then(() => heldResponse));
-      finish(response.then((result) => result.clone().json()));
+      resolveBody(response.then((result) => result.clone().json()));
       return Promise.race([
         response,
         disconnected.then(() => Promise.reject(createNetworkError())),
@@ -122,7 +122,10 @@ function holdCall(name: string, stage: 'request' | 'response') {
   );
   return {
     /** Resolves with the server's JSON body, `{ result }` or `{ error }`. */
-    release: () => (release(), finished),
+    release() {
+      release();
+      return responseBody;
+    },
     /** The app sees a network error now; the held request can still be released later. */
     disconnect: () => disconnect(),
   };
