@@ -14,5 +14,8 @@ module.exports = {
     '^@functions/(.*)$': '<rootDir>/functions/src/$1',
   },
   setupFiles: ['<rootDir>/tests/support/serverEnvironment.ts'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/serverSetup.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/server/errorLog.ts',
+    '<rootDir>/tests/support/serverSetup.ts',
+  ],
 };

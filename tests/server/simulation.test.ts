@@ -3,6 +3,7 @@ import { rowTypeSchema } from '@contract/ledger';
 import { FAULTS } from '../simulation/faults';
 import { RACES } from '../simulation/races';
 import { runSimulation } from '../simulation/runSimulation';
+import { hideLoggedErrors } from './errorLog';
 
 const SIMULATION_TIMEOUT_MS = 10 * 60_000;
 
@@ -13,6 +14,8 @@ function listDistinct(values) {
 it(
   'finds no violation in a short run of every row type, fault and race across a month end',
   async () => {
+    hideLoggedErrors('isSmsFailing=true');
+
     const { violations, faultCounts, rows } = await runSimulation({ seed: 1, operationCount: 400 });
 
     expect(violations).toEqual([]);

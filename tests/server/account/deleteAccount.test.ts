@@ -9,14 +9,17 @@ import { users } from '@functions/sessions/users';
 
 import { createTwoStepMember, PHONE_E164, requestCode } from '../../support/builders/account';
 import { createExchangeItem, exchangePoints, handOverOrder } from '../../support/builders/exchange';
+import { refundPayment } from '../../support/builders/finance';
 import { createMember, creditPoints, getWallet } from '../../support/builders/members';
 import { createNotice, registerDevice } from '../../support/builders/notices';
+import { getTownOperator } from '../../support/builders/operators';
 import { createAdvert, earnKeys, QUEST_NOON, reportSteps } from '../../support/builders/quests';
 import { createSurvey, submitSurvey } from '../../support/builders/surveys';
 import { getAuthTimeSecondsAgo } from '../../support/builders/tokens';
-import { callAsTown, createShop } from '../../support/builders/town';
+import { createShop } from '../../support/builders/town';
 import { findCollectionsContaining } from '../../support/serverDocuments';
 import { readRowAmounts, readRows, readWallet } from '../../support/serverLedger';
+import { hideLoggedErrors } from '../errorLog';
 
 const SURVEY_FREE_TEXT = 'More benches';
 
@@ -82,12 +85,12 @@ it('writes no row for an empty wallet', async () => {
 it('leaves no personal data in any collection', async () => {
   const member = await createMemberWithEveryDocument();
   const personalData = [member.email, PHONE_E164, SURVEY_FREE_TEXT, 'personal-push-token'];
-  const search = () => Promise.all(personalData.map(findCollectionsContaining));
-  expect(await search()).not.toContainEqual([]);
+  const findPersonalData = () => Promise.all(personalData.map(findCollectionsContaining));
+  expect(await findPersonalData()).not.toContainEqual([]);
 
   await deleteAccount(member);
 
-  expect(await search()).toEqual([[], [], [], []]);
+  expect(await findPersonalData()).toEqual([[], [], [], []]);
 });
 
 it("keeps the uid only in the tombstone and the ledger's records", async () => {
@@ -161,11 +164,7 @@ describe('the tombstone', () => {
   });
 
   it('refuses a refund', async () => {
-    const path = `/v1/payments/${receipt.transactionNumber}/refunds`;
-
-    await expect(
-      callAsTown('POST', path, { amount: 100, reason: 'Returned' }),
-    ).rejects.toMatchObject({
+    await expect(refundPayment(await getTownOperator(), receipt, 100)).rejects.toMatchObject({
       reason: 'account_deleted',
     });
   });
@@ -176,6 +175,7 @@ describe('after a crash before the Auth user is deleted', () => {
 
   beforeEach(async () => {
     member = await createMember({ points: 500 });
+    hideLoggedErrors('Simulated crash');
     jest.spyOn(auth, 'deleteUser').mockRejectedValueOnce(new Error('Simulated crash'));
     await expect(deleteAccount(member)).rejects.toMatchObject({ status: 500 });
   });

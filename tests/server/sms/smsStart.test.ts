@@ -14,6 +14,7 @@ import {
 import { createMember } from '../../support/builders/members';
 import { updateSettings } from '../../support/builders/town';
 import { findCollectionsContaining } from '../../support/serverDocuments';
+import { hideLoggedErrors } from '../errorLog';
 
 const MINUTE_MS = 60_000;
 const BRITISH_MOBILE_NUMBER = '+44 7400 123456';
@@ -185,6 +186,8 @@ describe('limits', () => {
 });
 
 describe('gateway failure', () => {
+  beforeEach(() => hideLoggedErrors('isSmsFailing=true'));
+
   async function failToSend() {
     await updateStandInState({ isSmsFailing: true });
     const error = await startEnabling(member).catch((failure) => failure);
