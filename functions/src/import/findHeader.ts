@@ -15,6 +15,7 @@ const COLUMN_TITLES = {
   area: '地区 地区名 エリア 地域 地域名 area district',
   hours: '営業時間 開店時間 利用時間 hours openinghours businesshours',
   radiusM: '半径 半径m チェックイン半径 radiusm radius',
+  memberNumber: '会員番号 会員no membernumber memberno',
 };
 
 export type ColumnName = keyof typeof COLUMN_TITLES;
@@ -59,7 +60,8 @@ function findMissingColumns(row: TableRow): typeof REQUIRED_COLUMNS {
   return REQUIRED_COLUMNS.filter(({ name }) => findColumnIndexes(name, titles).length === 0);
 }
 
-function findColumns({ line, cells }: TableRow, columnNames: ColumnName[]): Column[] {
+/** Those of `columnNames` that the row has a title for. Refuses a title that occurs twice. */
+export function findColumns({ line, cells }: TableRow, columnNames: ColumnName[]): Column[] {
   const titles = cells.map(normalizeTitle);
   return columnNames.flatMap((name) => {
     const [index, repeatedIndex] = findColumnIndexes(name, titles);
@@ -72,19 +74,19 @@ function findColumns({ line, cells }: TableRow, columnNames: ColumnName[]): Colu
 
 /** The header is the first row that has the most required columns. Rows above it are titles. */
 export function findHeader(rows: TableRow[], columnNames: ColumnName[], locale: Locale): Header {
-  const [best] = rows
+  const [candidate] = rows
     .slice(0, MAX_HEADING_ROWS)
     .map((row) => ({ row, missingColumns: findMissingColumns(row) }))
     .sort((first, second) => first.missingColumns.length - second.missingColumns.length);
-  if (!best || best.missingColumns.length === REQUIRED_COLUMNS.length) {
+  if (!candidate || candidate.missingColumns.length === REQUIRED_COLUMNS.length) {
     throw new Refusal('header_missing', `No header within rowCount=${MAX_HEADING_ROWS}`);
   }
-  if (best.missingColumns.length > 0) {
-    const column = best.missingColumns.map((missing) => missing[locale]).join(', ');
+  if (candidate.missingColumns.length > 0) {
+    const column = candidate.missingColumns.map((missing) => missing[locale]).join(', ');
     throw new Refusal('column_missing', `Missing column=${column}`, {
-      line: best.row.line,
+      line: candidate.row.line,
       column,
     });
   }
-  return { ...best.row, columns: findColumns(best.row, columnNames) };
+  return { ...candidate.row, columns: findColumns(candidate.row, columnNames) };
 }

@@ -61,6 +61,11 @@ export const importRefusals = {
     ja: '「%{column}」の「%{value}」は数値として読めません。',
     en: '"%{column}" holds "%{value}", which is not a number.',
   },
+  cell_is_date: {
+    code: 'invalid-argument',
+    ja: '「%{column}」が日付に変換されています。セルの書式を「文字列」にして、入力し直してください。',
+    en: '"%{column}" has been converted to a date. Format the cell as text and enter it again.',
+  },
   cell_invalid: {
     code: 'invalid-argument',
     ja: '「%{column}」の「%{value}」は使えません（%{problem}）。',

@@ -14,7 +14,7 @@ export type MatchedRow<Data> = ImportRow & { previous: Data | undefined };
 
 const recordIdSchema = z.uuid();
 
-function indexBy<Item extends LocatedFields>(
+function createLookup<Item extends LocatedFields>(
   items: Item[],
   getKey: (fields: LocatedFields) => string,
 ): (fields: LocatedFields) => Item[] {
@@ -37,16 +37,16 @@ export function createRowMatcher<Data extends LocatedRecord>(
   rows: ImportRow[],
 ): (row: ImportRow) => MatchedRow<Data> {
   const recordsById = new Map(records.map((record) => [record.id, record]));
-  const findByName = indexBy(records, getNameKey);
-  const findByAddress = indexBy(records, getAddressKey);
-  const findByPosition = indexBy(records, getPositionKey);
-  const findRowsByName = indexBy(
+  const findByName = createLookup(records, getNameKey);
+  const findByAddress = createLookup(records, getAddressKey);
+  const findByPosition = createLookup(records, getPositionKey);
+  const findRowsByName = createLookup(
     rows.map((row) => row.fields),
     getNameKey,
   );
   const firstLines = new Map<string, number>();
 
-  /** Where either side has no address, the position tells namesakes apart. */
+  /** Where either side has no address, the position distinguishes records with the same name. */
   function findCandidates(fields: LocatedFields): Data[] {
     const atAddress = findByAddress(fields);
     const atPosition = findByPosition(fields);

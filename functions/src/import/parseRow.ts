@@ -1,4 +1,4 @@
-import type { Locale } from '@contract/primitives';
+import { instantSchema, type Locale } from '@contract/primitives';
 import type * as z from 'zod';
 
 import { parseInput } from '../core/parseInput';
@@ -54,6 +54,10 @@ export function isDataRow(row: TableRow, header: Header): boolean {
 /** Undefined for a genre that is not recognised. */
 function parseCell(row: TableRow, column: Column): string | number | undefined {
   const text = getCell(row, column);
+  // Excel turns an entry such as the address `1-2-3` into a date, and the typed text is lost.
+  if (instantSchema.safeParse(text).success) {
+    throw new Refusal('cell_is_date', `${column.name} is a date`, { column: column.title });
+  }
   if (column.name === 'genre') return parseGenre(text);
   if (column.name === 'hours') return text.replace(/\r\n?/g, '\n');
 

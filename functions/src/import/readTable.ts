@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
 
@@ -15,11 +17,18 @@ const ZIP_SIGNATURE = '504b0304';
 /** The container of both an .xls file and an encrypted .xlsx file. */
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
+/** `AUTO` alone takes UTF-8 that contains a control character for another encoding. */
+function decodeText(file: Buffer): string {
+  const from = isUtf8(file) ? 'UTF8' : 'AUTO';
+  return Encoding.convert(file, { from, to: 'UNICODE', type: 'string' });
+}
+
 function parseCsv(file: Buffer, onRow: RowListener): void {
-  const text = Encoding.convert(file, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+  // Papa Parse accepts one kind of line ending per file, and joined files mix them. It also counts
+  // a final line ending as a row of one cell, which skews its guess of the delimiter.
+  const text = decodeText(file).replace(/\r\n?/g, '\n').replace(/\n$/, '');
   let line = 0;
-  // Papa Parse accepts one kind of line ending per file, and joined files mix them.
-  Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+  Papa.parse<string[]>(text, {
     delimitersToGuess: [',', '\t', ';'],
     step({ data, errors }) {
       line += 1;

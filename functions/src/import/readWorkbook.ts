@@ -8,6 +8,9 @@ import { BYTES_PER_MEGABYTE } from './importLimits';
 const MAX_EXPANDED_BYTES = 30 * BYTES_PER_MEGABYTE;
 const MAX_SHEET_CELLS = 2_000_000;
 
+/** A time without a date falls on the workbook's epoch, which is in 1899 or 1904. */
+const LATEST_EPOCH_YEAR = 1904;
+
 /** The column and row of a cell that has content. A merely formatted cell closes itself. */
 const FILLED_CELL_PATTERN = /<(?:\w+:)?c\b[^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
 
@@ -30,6 +33,7 @@ function unzipSheets(file: Buffer): Uint8Array[] {
   return Object.values(sheets);
 }
 
+/** `A` is 1 and `AA` is 27. As a digit of base 36, `A` is 10. */
 function getColumnNumber(letters: string): number {
   return [...letters].reduce((total, letter) => total * 26 + parseInt(letter, 36) - 9, 0);
 }
@@ -47,9 +51,13 @@ function assertSheetArea(sheet: Uint8Array): void {
   }
 }
 
-/** Excel turns an entry such as `9:00` or `1-2-3` into a date, which the reader returns in UTC. */
+/** A time becomes `9:00`, and a date an instant. The reader returns both as a `Date` in UTC. */
 function formatCell(value: unknown): string {
-  return value instanceof Date ? value.toISOString() : String(value ?? '');
+  if (!(value instanceof Date)) return String(value ?? '');
+  if (value.getUTCFullYear() > LATEST_EPOCH_YEAR) return value.toISOString();
+  // A time is a fraction of a day, which can come out a millisecond short.
+  const time = new Date(Math.round(value.getTime() / 1000) * 1000);
+  return `${time.getUTCHours()}:${String(time.getUTCMinutes()).padStart(2, '0')}`;
 }
 
 /** Every row of the first sheet as text, the empty ones too. */

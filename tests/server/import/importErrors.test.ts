@@ -21,7 +21,7 @@ async function createWorkbookWithSheetXml(sheetXml) {
   return zipSync({ ...entries, 'xl/worksheets/sheet1.xml': strToU8(sheetXml) });
 }
 
-test.each([
+it.each([
   [',本町3,36.31,137.89', '"名称" is missing.'],
   ['梅屋,本町3,,137.89', '"緯度" is missing.'],
   ['梅屋,本町3,36.31', '"経度" is missing.'],
@@ -47,13 +47,13 @@ test.each([
   expect(report).toMatchObject({ status: 422, errors: [{ line: 3, message }] });
 });
 
-test('writes nothing when one row has an error', async () => {
+it('writes nothing when one row has an error', async () => {
   await importFile(createCsv(HEADER, VALID_ROW, '梅屋,本町3,,'));
 
   expect(await listStoredShops()).toEqual([]);
 });
 
-test('reports every faulty row at the line that a spreadsheet shows', async () => {
+it('reports every faulty row at the line that a spreadsheet shows', async () => {
   const file = createCsv('加盟店一覧', '', HEADER, '"梅屋\n本店",本町3,,', '', '竹屋,本町4,,');
 
   const { errors } = await importFile(file);
@@ -61,7 +61,7 @@ test('reports every faulty row at the line that a spreadsheet shows', async () =
   expect(errors.map((error) => error.line)).toEqual([4, 6]);
 });
 
-test.each([
+it.each([
   ['no bytes', Buffer.of(), 'file_empty'],
   ['only a header', createCsv(HEADER), 'file_empty'],
   ['no header', createCsv(VALID_ROW), 'header_missing'],
@@ -76,13 +76,20 @@ test.each([
   expect(await importFile(file)).toMatchObject({ status: 422, errors: [{ line: 1, reason }] });
 });
 
-test('refuses a small workbook that expands beyond the limit', async () => {
+it('refuses an address that Excel has converted to a date', async () => {
+  const address = { value: new Date('2001-02-03'), format: 'yy-m-d' };
+  const workbook = await createWorkbook([HEADER.split(','), ['梅屋', address, 36.31, 137.89]]);
+
+  expect((await importFile(workbook)).errors).toMatchObject([{ line: 2, reason: 'cell_is_date' }]);
+});
+
+it('refuses a small workbook that expands beyond the limit', async () => {
   const workbook = await createWorkbookWithSheetXml(' '.repeat(31 * 1024 * 1024));
 
   expect((await importFile(workbook)).errors).toMatchObject([{ reason: 'workbook_too_large' }]);
 });
 
-test('refuses a workbook with a value in the last cell of the sheet', async () => {
+it('refuses a workbook with a value in the last cell of the sheet', async () => {
   const workbook = await createWorkbookWithSheetXml(
     '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>',
   );
@@ -90,19 +97,19 @@ test('refuses a workbook with a value in the last cell of the sheet', async () =
   expect((await importFile(workbook)).errors).toMatchObject([{ reason: 'workbook_too_large' }]);
 });
 
-test('refuses, already in a dry run, changes that do not fit one commit', async () => {
+it('refuses, already in a dry run, changes that do not fit one commit', async () => {
   const file = createCsv(HEADER, ...createNumberedRows(10_000, '町'.repeat(150)));
 
   expect((await previewImport(file)).errors).toMatchObject([{ reason: 'import_too_large' }]);
 });
 
-test('imports exactly 10,000 rows', async () => {
+it('imports exactly 10,000 rows', async () => {
   await importFile(createCsv('加盟店一覧', HEADER, ...createNumberedRows(10_000)));
 
   expect((await shops.count().get()).data().count).toBe(10_000);
 });
 
-test('refuses a misspelt dryRun instead of writing', async () => {
+it('refuses a misspelt dryRun instead of writing', async () => {
   const path = '/v1/shops/import?dryrun=true';
 
   const response = await importFile(createCsv(HEADER, VALID_ROW), { path });

@@ -21,11 +21,12 @@ async function previewRecords(file) {
   return records;
 }
 
-test.each([
+it.each([
   ['UTF-8', createCsv(HEADER, ROW)],
   ['UTF-8 with a BOM', createCsv(`\uFEFF${HEADER}`, ROW)],
   ['Shift_JIS', encodeShiftJis(`${HEADER}\r\n${ROW}`)],
   ['tab-separated UTF-16', Buffer.from(`\uFEFF${HEADER}\n${ROW}`.replaceAll(',', '\t'), 'utf16le')],
+  ['a control character', createCsv(`${HEADER},備考`, `${ROW},水曜\v定休`)],
   ['mixed line endings', Buffer.from(`加盟店一覧\r\n${HEADER}\n${ROW}\r`)],
   ['English headers', createCsv('Name,Address,Latitude,Longitude', ROW)],
   ['other Japanese headers', createCsv('店舗名,所在地,北緯,東経', ROW)],
@@ -41,31 +42,42 @@ test.each([
   expect(await previewRecords(file)).toMatchObject([SHOP]);
 });
 
-test('reads a workbook and numbers its lines as the sheet does', async () => {
+it('reads a workbook and numbers its lines as the sheet does', async () => {
   const sheet = [['加盟店一覧'], [], HEADER.split(','), [], ['髙橋商店', '本町1-2', 36.31, 137.89]];
   const workbook = await createWorkbook(sheet);
 
   expect(await previewRecords(workbook)).toMatchObject([{ ...SHOP, line: 5 }]);
 });
 
-test('reads degrees, minutes and seconds', async () => {
+it("reads a workbook's time cell as the sheet shows it", async () => {
+  const openingTime = { value: 9.5 / 24, format: 'h:mm' };
+  const sheet = [
+    ['名称', '緯度', '経度', '開店時間'],
+    ['髙橋商店', 36.31, 137.89, openingTime],
+  ];
+
+  expect(await previewRecords(await createWorkbook(sheet))).toMatchObject([{ hours: '9:30' }]);
+});
+
+it('reads degrees, minutes and seconds', async () => {
   const file = createCsv(HEADER, '髙橋商店,本町1-2,北緯36度30分0秒,137°45′0″E');
 
   expect(await previewRecords(file)).toMatchObject([{ lat: 36.5, lng: 137.75 }]);
 });
 
-test('joins the lines of a name and keeps those of the hours', async () => {
-  const file = createCsv(
-    '名称,緯度,経度,営業時間',
-    '"髙橋商店\n本店",36.31,137.89,"9-18時\r\n水曜休"',
-  );
+it('joins the lines of a name', async () => {
+  const file = createCsv(HEADER, '"髙橋商店\n本店",本町1-2,36.31,137.89');
 
-  expect(await previewRecords(file)).toMatchObject([
-    { name: '髙橋商店 本店', hours: '9-18時\n水曜休' },
-  ]);
+  expect(await previewRecords(file)).toMatchObject([{ name: '髙橋商店 本店' }]);
 });
 
-test('gives defaults to a missing address, genre, area and hours', async () => {
+it('keeps the lines of the hours', async () => {
+  const file = createCsv(`${HEADER},営業時間`, `${ROW},"9-18時\r\n水曜休"`);
+
+  expect(await previewRecords(file)).toMatchObject([{ hours: '9-18時\n水曜休' }]);
+});
+
+it('gives defaults to a missing address, genre, area and hours', async () => {
   const file = createCsv('名称,緯度,経度,地区,営業時間', '髙橋商店,36.31,137.89,,－');
 
   expect(await previewRecords(file)).toMatchObject([
@@ -73,7 +85,7 @@ test('gives defaults to a missing address, genre, area and hours', async () => {
   ]);
 });
 
-test.each([
+it.each([
   ['Restaurant', 'restaurant'],
   ['居酒屋', 'restaurant'],
   ['ﾗｰﾒﾝ', 'restaurant'],
@@ -87,7 +99,7 @@ test.each([
   expect(await previewRecords(file)).toMatchObject([{ genre }]);
 });
 
-test('warns once about a genre that it does not recognise', async () => {
+it('warns once about a genre that it does not recognise', async () => {
   const file = createCsv('名称,緯度,経度,業種', 'A,36,137,造船', 'B,36,137,造船');
 
   const { warnings } = await previewImport(file);
@@ -95,7 +107,7 @@ test('warns once about a genre that it does not recognise', async () => {
   expect(warnings).toMatchObject([{ line: 2, reason: 'genre_unknown' }]);
 });
 
-test.each([
+it.each([
   'text/csv',
   'text/plain',
   'application/vnd.ms-excel',
@@ -108,13 +120,13 @@ test.each([
   expect(records).toMatchObject([SHOP]);
 });
 
-test('reads a body that has no Content-Type', async () => {
+it('reads a body that has no Content-Type', async () => {
   const { records } = await importFile(createCsv(HEADER, ROW), { headers: {} });
 
   expect(records).toMatchObject([SHOP]);
 });
 
-test('reads the file of a multipart form', async () => {
+it('reads the file of a multipart form', async () => {
   const form = new FormData();
   form.set('file', new Blob([createCsv(HEADER, ROW)]), 'shops.csv');
 

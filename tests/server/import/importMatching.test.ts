@@ -18,7 +18,7 @@ const SAKURA_ROW = 'Sakura Sweets,本町1-2-3,36.31,137.89';
 const TWO_SHOPS = createCsv(HEADER, SAKURA_ROW, '梅屋,本町4,36.32,137.88');
 
 describe('shops', () => {
-  test('shows imported shops to a member who has already listed the shops', async () => {
+  it('shows imported shops to a member who has already listed the shops', async () => {
     await createShop(SAKURA);
     const member = await createMember();
     await callFunction(member, 'listShops', {});
@@ -29,7 +29,7 @@ describe('shops', () => {
     expect(shops.map((shop) => shop.name)).toEqual(['Sakura Sweets', '梅屋']);
   });
 
-  test('changes nothing, not even a qrToken, when the same file is imported again', async () => {
+  it('changes nothing, not even a qrToken, when the same file is imported again', async () => {
     await importFile(TWO_SHOPS);
     const shopsBefore = await listStoredShops();
 
@@ -39,7 +39,7 @@ describe('shops', () => {
     expect(await listStoredShops()).toEqual(shopsBefore);
   });
 
-  test('creates no duplicates when two imports run at once', async () => {
+  it('creates no duplicates when two imports run at once', async () => {
     await getTownOperator();
 
     const reports = await Promise.all([importFile(TWO_SHOPS), importFile(TWO_SHOPS)]);
@@ -48,7 +48,7 @@ describe('shops', () => {
     expect(await listStoredShops()).toHaveLength(2);
   });
 
-  test('shows in a dry run what would be created, updated and left alone', async () => {
+  it('shows in a dry run what would be created, updated and left alone', async () => {
     await importFile(TWO_SHOPS);
     const file = createCsv(HEADER, SAKURA_ROW, '梅屋,本町4,36.5,137.88', '竹屋,本町5,36.3,137.8');
 
@@ -61,13 +61,13 @@ describe('shops', () => {
     ]);
   });
 
-  test('writes nothing in a dry run', async () => {
+  it('writes nothing in a dry run', async () => {
     await previewImport(TWO_SHOPS);
 
     expect(await listStoredShops()).toEqual([]);
   });
 
-  test('flags a new shop that has the name of an existing one', async () => {
+  it('flags a new shop that has the name of an existing one', async () => {
     await createShop(SAKURA);
 
     const report = await previewImport(createCsv(HEADER, 'Sakura Sweets,駅前9,36.4,137.9'));
@@ -78,7 +78,7 @@ describe('shops', () => {
     });
   });
 
-  test.each(['ＳＡＫＵＲＡ　ｓｗｅｅｔｓ,本町１ー２−３', 'SakuraSweets,本町一丁目2番3号'])(
+  it.each(['ＳＡＫＵＲＡ　ｓｗｅｅｔｓ,本町１ー２−３', 'SakuraSweets,本町一丁目2番3号'])(
     'matches the spelling %s to the existing shop',
     async (nameAndAddress) => {
       const { id } = await createShop(SAKURA);
@@ -89,7 +89,7 @@ describe('shops', () => {
     },
   );
 
-  test('renames and moves the shop that an id names, and keeps its qrToken', async () => {
+  it('renames and moves the shop that an id names, and keeps its qrToken', async () => {
     const { id, qrToken } = await createShop(SAKURA);
 
     await importFile(createCsv(`id,${HEADER}`, `${id},桜堂,駅前9,36.4,137.9`));
@@ -99,7 +99,7 @@ describe('shops', () => {
     ]);
   });
 
-  test('refuses an id that no shop has', async () => {
+  it('refuses an id that no shop has', async () => {
     const file = createCsv(`id,${HEADER}`, `${crypto.randomUUID()},${SAKURA_ROW}`);
 
     expect((await importFile(file)).errors).toMatchObject([
@@ -107,7 +107,7 @@ describe('shops', () => {
     ]);
   });
 
-  test("matches by name and address when the id column holds the file's own numbering", async () => {
+  it("matches by name and address when the id column holds the file's own numbering", async () => {
     const { id } = await createShop(SAKURA);
 
     const report = await importFile(createCsv(`ID,${HEADER}`, `0001,${SAKURA_ROW}`));
@@ -115,7 +115,7 @@ describe('shops', () => {
     expect(report).toMatchObject({ records: [{ id }], warnings: [{ reason: 'id_ignored' }] });
   });
 
-  test('refuses a row that matches two shops', async () => {
+  it('refuses a row that matches two shops', async () => {
     await createShop(SAKURA);
     await createShop(SAKURA);
 
@@ -124,7 +124,7 @@ describe('shops', () => {
     expect(errors).toMatchObject([{ line: 2, reason: 'row_ambiguous' }]);
   });
 
-  test('keeps the values of missing columns and empty cells', async () => {
+  it('keeps the values of missing columns and empty cells', async () => {
     const shop = await createShop(SAKURA);
 
     await importFile(createCsv('名称,緯度,経度,業種,地区', 'Sakura Sweets,36.31,137.89,,駅前'));
@@ -134,7 +134,7 @@ describe('shops', () => {
     ]);
   });
 
-  test('adds an address to a shop that had none', async () => {
+  it('adds an address to a shop that had none', async () => {
     const { id } = await createShop({ ...SAKURA, address: '' });
 
     await importFile(createCsv(HEADER, SAKURA_ROW));
@@ -142,7 +142,7 @@ describe('shops', () => {
     expect(await listStoredShops()).toMatchObject([{ id, address: '本町1-2-3' }]);
   });
 
-  test('leaves a deactivated shop deactivated, with a warning', async () => {
+  it('leaves a deactivated shop deactivated, with a warning', async () => {
     const { id } = await createShop(SAKURA);
     await callAsTown('POST', `/v1/shops/${id}/deactivate`);
 
@@ -154,7 +154,7 @@ describe('shops', () => {
     });
   });
 
-  test('audits an import with its counts', async () => {
+  it('audits an import with its counts', async () => {
     await importFile(TWO_SHOPS);
 
     expect(await findAuditEntries('targetId', 'shops')).toMatchObject([
@@ -164,7 +164,7 @@ describe('shops', () => {
 });
 
 describe('spots', () => {
-  test('reads the radius, and defaults it to 100 m', async () => {
+  it('reads the radius, and defaults it to 100 m', async () => {
     const file = createCsv(
       'スポット名,緯度,経度,半径(m)',
       '城跡,36.3,137.8,２００ｍ',
@@ -174,7 +174,7 @@ describe('spots', () => {
     expect((await importSpots(file)).records).toMatchObject([{ radiusM: 200 }, { radiusM: 100 }]);
   });
 
-  test('corrects the position of a spot whose name is unique', async () => {
+  it('corrects the position of a spot whose name is unique', async () => {
     await importSpots(createCsv('名称,緯度,経度', '城跡,36.3,137.8'));
 
     const { records } = await importSpots(createCsv('名称,緯度,経度', '城跡,36.301,137.8'));
@@ -182,7 +182,7 @@ describe('spots', () => {
     expect(records).toMatchObject([{ action: 'update', lat: 36.301 }]);
   });
 
-  test('tells spots of one name apart by their position', async () => {
+  it('tells spots of one name apart by their position', async () => {
     await importSpots(createCsv('名称,緯度,経度', '八幡神社,36.3,137.8'));
     const file = createCsv('名称,緯度,経度', '八幡神社,36.4,137.9', '八幡神社,36.3,137.8');
 
