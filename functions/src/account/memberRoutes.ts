@@ -5,6 +5,7 @@ import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';
 import { reasonSchema } from '../admin/fieldSchemas';
 import { firestore } from '../database/firestore';
+import type { Reader } from '../database/readDocuments';
 import { removeDevice } from '../push/devices';
 import { assertNotDeleted } from '../sessions/memberAccess';
 import { users, type User } from '../sessions/users';
@@ -26,13 +27,24 @@ type SupportAction<Body> = {
   summary: string;
   description?: string;
   body: z.ZodType<Body>;
-  /** Runs inside the transaction, so a change that Auth refuses is neither saved nor audited. */
-  apply(user: User, body: Body): Partial<User> | Promise<Partial<User>>;
+  /**
+   * Runs before the transaction, which Firestore may repeat. A change that Auth refuses is neither
+   * saved nor audited.
+   */
+  changeSignIn?(user: User, body: Body): Promise<void>;
+  getChanges(user: User, body: Body): Partial<User>;
 };
+
+async function readUndeletedUser(reader: Reader, memberNumber: string): Promise<User> {
+  const user = await readUser(reader, memberNumber);
+  assertNotDeleted(user);
+  return user;
+}
 
 function defineSupportRoute<Body extends { reason: string }>({
   name,
-  apply,
+  changeSignIn,
+  getChanges,
   ...route
 }: SupportAction<Body>): AdminRoute {
   return defineAdminRoute({
@@ -45,10 +57,12 @@ function defineSupportRoute<Body extends { reason: string }>({
     response: memberRecordSchema,
     async handle(request) {
       const { params, body } = request;
+      if (changeSignIn) {
+        await changeSignIn(await readUndeletedUser(firestore, params.memberNumber), body);
+      }
       const savedUser = await firestore.runTransaction(async (transaction) => {
-        const user = await readUser(transaction, params.memberNumber);
-        assertNotDeleted(user);
-        const changedUser = { ...user, ...(await apply(user, body)) };
+        const user = await readUndeletedUser(transaction, params.memberNumber);
+        const changedUser = { ...user, ...getChanges(user, body) };
         transaction.set(users.doc(user.id), changedUser);
         if (!changedUser.session) removeDevice(transaction, user.id);
         writeAuditEntry(transaction, request, { targetId: user.memberNumber, reason: body.reason });
@@ -66,35 +80,33 @@ export const memberRoutes: AdminRoute[] = [
     summary: 'Freeze an account',
     description: 'Also ends the session, so a lost phone stays signed out after unfreezing.',
     body: reasonBodySchema,
-    apply: () => ({ status: 'frozen', session: null }),
+    getChanges: () => ({ status: 'frozen', session: null }),
   }),
   defineSupportRoute({
     name: 'unfreeze',
     summary: 'Unfreeze an account',
     body: reasonBodySchema,
-    apply: () => ({ status: 'active' }),
+    getChanges: () => ({ status: 'active' }),
   }),
   defineSupportRoute({
     name: 'end-session',
     summary: "Sign the member's phone out",
     body: reasonBodySchema,
-    apply: () => ({ session: null }),
+    getChanges: () => ({ session: null }),
   }),
   defineSupportRoute({
     name: 'disable-two-step',
     summary: 'Switch SMS two-step verification off and forget the number',
     body: reasonBodySchema,
-    apply: () => ({ smsTwoStep: false, phoneE164: null }),
+    getChanges: () => ({ smsTwoStep: false, phoneE164: null }),
   }),
   defineSupportRoute({
     name: 'correct-email',
     summary: "Correct the member's e-mail address",
     description: 'Ends the session. The password stays the same.',
     body: reasonBodySchema.extend({ email: emailSchema }),
-    async apply(user, { email }) {
-      await updateSignInEmail(user.id, email);
-      return { email, session: null };
-    },
+    changeSignIn: (user, { email }) => updateSignInEmail(user.id, email),
+    getChanges: (_user, { email }) => ({ email, session: null }),
   }),
   defineSupportRoute({
     name: 'restore-sign-in',
@@ -103,9 +115,7 @@ export const memberRoutes: AdminRoute[] = [
       'Uses the stored address unless `email` is given. The member then sets a password with ' +
       '"Forgot your password?". An account that its member deleted cannot be restored.',
     body: reasonBodySchema.extend({ email: emailSchema.optional() }),
-    async apply(user, { email = user.email }) {
-      await restoreSignIn(user.id, email);
-      return { email, session: null };
-    },
+    changeSignIn: (user, { email = user.email }) => restoreSignIn(user.id, email),
+    getChanges: (user, { email = user.email }) => ({ email, session: null }),
   }),
 ];
