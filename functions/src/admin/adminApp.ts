@@ -12,6 +12,11 @@ import { RawResponse, type AdminRoute } from './adminRoute';
 import { adminRoutes } from './adminRoutes';
 import { authenticateOperator } from './authenticateOperator';
 
+const INTERNAL_ERROR_TEXTS: Record<Locale, string> = {
+  ja: 'しばらくしてから、もう一度お試しください。',
+  en: 'Try again later',
+};
+
 function getLocale(request: Request): Locale {
   return request.acceptsLanguages('ja', 'en') === 'en' ? 'en' : 'ja';
 }
@@ -46,14 +51,15 @@ async function serveRoute(
 function sendError(error: unknown, request: Request, response: Response, next: NextFunction): void {
   if (response.headersSent) return next(error);
 
+  const locale = getLocale(request);
   // Express throws a URIError for a path parameter with a malformed escape.
   const refusal = error instanceof URIError ? new Refusal('route_not_found', error.message) : error;
   if (!(refusal instanceof Refusal)) {
     logger.error(`${request.method} ${request.route?.path} failed`, error);
-    response.status(500).json({ reason: 'internal', message: 'Try again later', field: null });
+    const message = INTERNAL_ERROR_TEXTS[locale];
+    response.status(500).json({ reason: 'internal', message, field: null });
     return;
   }
-  const locale = getLocale(request);
   response.status(toHttpsError(refusal, locale).httpErrorCode.status).json({
     reason: refusal.reason,
     message: getRefusalText(refusal, locale),
