@@ -4,7 +4,7 @@ import type { Locale } from './primitives';
 
 export type CallableDefinitions = Record<string, { request: z.ZodObject; response: z.ZodType }>;
 
-/** The `HttpsError` codes in use. All but the last two are 4xx statuses. */
+/** The `HttpsError` codes in use. Each is a 4xx status. */
 type RefusalCode =
   | 'invalid-argument'
   | 'failed-precondition'
@@ -13,9 +13,7 @@ type RefusalCode =
   | 'not-found'
   | 'already-exists'
   | 'aborted'
-  | 'resource-exhausted'
-  | 'unavailable'
-  | 'internal';
+  | 'resource-exhausted';
 
 /** Maps each reason to its code and its text. A text may contain `%{name}` placeholders. */
 export type RefusalDefinitions = Record<string, { code: RefusalCode } & Record<Locale, string>>;

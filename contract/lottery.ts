@@ -5,7 +5,7 @@ import { walletSchema } from './ledger';
 import { emptySchema, idempotencyKeySchema, idSchema } from './primitives';
 
 /** `points` is 0 for "no prize". Its probability is `weight` over the table's total weight. */
-const prizeSchema = z.object({ id: z.string(), points: z.int(), weight: z.int() });
+export const prizeSchema = z.object({ id: z.string(), points: z.int(), weight: z.int() });
 export type Prize = z.infer<typeof prizeSchema>;
 
 /** `prizes` is sorted by points, highest first. Every change of the table gives it a new `id`. */

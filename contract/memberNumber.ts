@@ -3,6 +3,7 @@ import { createDigitsSchema } from './textInput';
 export const MEMBER_NUMBER_LENGTH = 10;
 
 // The Damm table. Unlike Luhn, it detects every wrong digit and every swap of adjacent digits.
+// Its rows are joined, so the entry at row 3 and column 7 has the index 37.
 const DAMM_TABLE = [
   '0317598642',
   '7092154863',

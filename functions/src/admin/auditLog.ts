@@ -17,7 +17,7 @@ export const auditEntrySchema = z.object({
 
 export const auditLog = defineCollection('auditLog', auditEntrySchema);
 
-type AuditSubject = {
+export type AuditSubject = {
   targetId: string;
   /** Entries outlive a deleted account, so this must hold no member's e-mail or phone number. */
   details?: Record<string, unknown>;

@@ -50,7 +50,7 @@ function writeRecord<Data extends ContentRecord>(
       updatedAt: context.now.toISOString(),
     });
     await content.beforeSave?.({ context, transaction, previous, record });
-    saveRecord(transaction, context, collection, record, changes);
+    saveRecord(transaction, context, collection, record, { details: changes });
     return record;
   });
 }

@@ -8,7 +8,7 @@ import type { ContentRecord } from '../database/contentRecord';
 import type { Collection, Writer } from '../database/firestore';
 import { readDocuments, type Reader } from '../database/readDocuments';
 import type { AdminContext } from './adminRoute';
-import { writeAuditEntry } from './auditLog';
+import { writeAuditEntry, type AuditSubject } from './auditLog';
 
 /** `field` is the request field that held `id`. */
 export function requireRecord<Data>(record: Data | undefined, field: string, id: string): Data {
@@ -37,20 +37,29 @@ export function requireActiveRecord<Data extends ContentRecord>(
   throw new Refusal('record_inactive', `The record with ${field}=${id} is inactive`, { field, id });
 }
 
+export async function readActiveRecord<Data extends ContentRecord>(
+  reader: Reader,
+  collection: Collection<Data>,
+  id: string,
+  field = 'id',
+): Promise<Data> {
+  return requireActiveRecord(await readRecord(reader, collection, id, field), field, id);
+}
+
 export function createRecordFields(now: Date): ContentRecord {
   const createdAt = now.toISOString();
   return { id: randomUUID(), active: true, createdAt, updatedAt: createdAt };
 }
 
-/** Saves `record`, audits `changes`, and invalidates the members' cache of the collection. */
+/** Saves `record`, audits the write, and invalidates the members' cache of the collection. */
 export function saveRecord<Data extends ContentRecord>(
   writer: Writer,
   context: AdminContext,
   collection: Collection<Data>,
   record: Data,
-  changes: Record<string, unknown>,
+  audit: Omit<AuditSubject, 'targetId'>,
 ): void {
   writer.set(collection.doc(record.id), record);
   markCatalogChanged(writer, collection);
-  writeAuditEntry(writer, context, { targetId: record.id, details: changes });
+  writeAuditEntry(writer, context, { ...audit, targetId: record.id });
 }

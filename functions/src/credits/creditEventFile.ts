@@ -5,8 +5,9 @@ import pMap from 'p-map';
 import * as z from 'zod';
 
 import type { AdminContext } from '../admin/adminRoute';
-import { requireActiveRecord } from '../admin/records';
+import { readActiveRecord } from '../admin/records';
 import { getRefusalText, Refusal } from '../core/refusal';
+import { firestore } from '../database/firestore';
 import { events } from '../events/events';
 import { creditEvent } from './creditEvent';
 import { readMemberNumbers, type MemberNumberLine } from './readMemberNumbers';
@@ -70,7 +71,7 @@ export async function creditEventFile(
   eventId: string,
   file: Buffer,
 ): Promise<z.infer<typeof eventFileResultSchema>> {
-  requireActiveRecord((await events.doc(eventId).get()).data(), 'id', eventId);
+  await readActiveRecord(firestore, events, eventId);
   const entries = await readMemberNumbers(file);
 
   const firstLines = new Map<string, number>();

@@ -89,7 +89,7 @@ export const itemRoutes: AdminRoute[] = [
           throw new Refusal('stock_changed', message, values);
         }
         const record = { ...item, stock: body.stock, updatedAt: context.now.toISOString() };
-        saveRecord(transaction, context, exchangeItems, record, body);
+        saveRecord(transaction, context, exchangeItems, record, { details: body });
         return record;
       }),
   }),

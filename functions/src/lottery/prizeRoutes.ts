@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getTotalWeight, prizeTableSchema, type Prize } from '@contract/lottery';
+import { getTotalWeight, prizeSchema, type Prize } from '@contract/lottery';
 import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
@@ -26,7 +26,7 @@ const newPrizesSchema = z
   });
 
 const prizeSummarySchema = z.object({
-  prizes: z.array(prizeTableSchema.shape.prizes.element.extend({ probability: z.number() })),
+  prizes: z.array(prizeSchema.extend({ probability: z.number() })),
   expectedPointsPerKey: z.number().describe('What one opening costs the town on average.'),
 });
 

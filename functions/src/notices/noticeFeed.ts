@@ -25,7 +25,8 @@ export const feedRef = defineCollection('noticeFeeds', feedSchema).doc('newest')
 
 /** The order of `listNotices`. */
 function compareNewestFirst(first: FeedEntry, second: FeedEntry): number {
-  return first.publishedAt + first.id < second.publishedAt + second.id ? 1 : -1;
+  if (first.publishedAt === second.publishedAt) return first.id < second.id ? 1 : -1;
+  return first.publishedAt < second.publishedAt ? 1 : -1;
 }
 
 /** Rebuilds the feed with `changedNotice` as it will be saved. It reads, so it precedes any write. */

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { defineAdminRoute, type AdminRoute } from '../admin/adminRoute';
 import { dateTimeSchema, idParamsSchema, mediaUrlSchema, nameSchema } from '../admin/fieldSchemas';
 import { createPageSchema, pageQuerySchema, readPage } from '../admin/paging';
-import { readRecord, requireActiveRecord } from '../admin/records';
+import { readActiveRecord, readRecord } from '../admin/records';
 import { firestore } from '../database/firestore';
 import { events } from '../events/events';
 import { assertShopAccess, type Role } from '../operators/operators';
@@ -96,7 +96,7 @@ export const noticeRoutes: AdminRoute[] = [
     params: idParamsSchema,
     body: newNoticeSchema.extend({ title: title.optional().describe("Default: the event's name") }),
     async handle({ params: { id }, body, ...context }) {
-      const event = requireActiveRecord((await events.doc(id).get()).data(), 'id', id);
+      const event = await readActiveRecord(firestore, events, id);
       return createNotice(context, { title: event.name, ...body, shopId: null, eventId: id });
     },
   }),

@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { AdminContext } from '../admin/adminRoute';
 import { writeAuditEntry } from '../admin/auditLog';
 import { assertMediaUrl } from '../admin/fieldSchemas';
-import { createRecordFields, readRecord, requireActiveRecord } from '../admin/records';
+import { createRecordFields, readActiveRecord, readRecord } from '../admin/records';
 import { firestore } from '../database/firestore';
 import { assertShopAccess } from '../operators/operators';
 import { shops } from '../shops/shops';
@@ -30,20 +30,16 @@ async function saveAuditedNotice(
   return notice;
 }
 
-async function readShopName(transaction: Transaction, shopId: string): Promise<string> {
-  const shop = (await transaction.get(shops.doc(shopId))).data();
-  return requireActiveRecord(shop, 'shopId', shopId).name;
-}
-
 export function createNotice(context: AdminContext, fields: NewNotice): Promise<NoticeRecord> {
   const { shopId } = fields;
   assertShopAccess(context.operator, shopId);
   return firestore.runTransaction(async (transaction) => {
+    const shop = shopId ? await readActiveRecord(transaction, shops, shopId, 'shopId') : null;
     const draft: NoticeDraft = {
       ...createRecordFields(context.now),
       ...fields,
-      senderType: shopId ? 'shop' : 'town',
-      shopName: shopId ? await readShopName(transaction, shopId) : null,
+      senderType: shop ? 'shop' : 'town',
+      shopName: shop?.name ?? null,
       publishedAt: fields.publishedAt ?? context.now.toISOString(),
       releasedAt: null,
     };

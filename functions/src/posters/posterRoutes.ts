@@ -3,10 +3,8 @@ import { Readable } from 'node:stream';
 import * as z from 'zod';
 
 import { defineAdminRoute, RawResponse, type AdminRoute } from '../admin/adminRoute';
-import { writeAuditEntry } from '../admin/auditLog';
 import { idParamsSchema, reasonSchema } from '../admin/fieldSchemas';
-import { readRecord, requireActiveRecord } from '../admin/records';
-import { markCatalogChanged } from '../database/catalogCache';
+import { readRecord, requireActiveRecord, saveRecord } from '../admin/records';
 import { firestore } from '../database/firestore';
 import { readQuery } from '../database/readDocuments';
 import { readAccessibleShop } from '../operators/readAccessibleShop';
@@ -74,9 +72,7 @@ export const posterRoutes: AdminRoute[] = [
           qrToken: generateQrToken(),
           updatedAt: context.now.toISOString(),
         };
-        transaction.set(shops.doc(id), shop);
-        markCatalogChanged(transaction, shops);
-        writeAuditEntry(transaction, context, { targetId: id, reason: body.reason });
+        saveRecord(transaction, context, shops, shop, { reason: body.reason });
         return shop;
       }),
   }),

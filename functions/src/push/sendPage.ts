@@ -46,5 +46,6 @@ export async function sendPage(
       recipients.filter(({ pushToken }) => invalidTokens.includes(pushToken)),
     );
   }
-  return page[DEVICE_PAGE_SIZE - 1]?.memberId ?? null;
+  const lastDevice = page.at(-1);
+  return lastDevice && page.length === DEVICE_PAGE_SIZE ? lastDevice.memberId : null;
 }

@@ -1,7 +1,12 @@
 import { getLocalDate } from '@contract/japanTime';
 import { instantSchema, type Locale } from '@contract/primitives';
-import { answerSchema, isAnswerEmpty, questionSchema } from '@contract/surveys';
-import type { Answer, Question } from '@contract/surveys';
+import {
+  answerSchema,
+  isAnswerEmpty,
+  questionSchema,
+  type Answer,
+  type Question,
+} from '@contract/surveys';
 import * as z from 'zod';
 
 import { defineAdminRoute, type AdminRoute, type RawResponse } from '../admin/adminRoute';

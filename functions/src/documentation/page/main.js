@@ -1,5 +1,5 @@
 import { createOperatorDocument } from './operatorDocument.js';
-import { resultPlugin } from './resultPanel.js';
+import { createResultPlugin } from './resultPanel.js';
 import { sendOperation } from './sendOperation.js';
 import { fetchJson, promptSignIn } from './signIn.js';
 
@@ -25,7 +25,7 @@ async function showWorkspace() {
   window.SwaggerUIBundle({
     dom_id: '#swagger-ui',
     spec: createOperatorDocument(await fetchJson('openapi.json'), operator),
-    plugins: [resultPlugin],
+    plugins: [createResultPlugin],
     requestInterceptor: (request) => Object.assign(request, { userFetch: sendAsOperator }),
     docExpansion: operator.role === 'town' ? 'none' : 'list',
     tryItOutEnabled: true,

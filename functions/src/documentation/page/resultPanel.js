@@ -51,7 +51,7 @@ function renderLineMessages(createElement, { errors = [], warnings = [], lines =
 }
 
 /** A Swagger UI plugin that states the outcome in Japanese above the raw response. */
-export function resultPlugin({ React }) {
+export function createResultPlugin({ React }) {
   const { createElement, Fragment } = React;
   return {
     wrapComponents: {

@@ -20,7 +20,7 @@ function getIdempotencyKey(storageKey) {
 }
 
 /** Swagger UI's own download decodes the text, which drops the BOM that Excel needs. */
-async function keepFile(url, response) {
+async function storeFile(url, response) {
   const contentType = response.headers.get('Content-Type') ?? '';
   if (!response.ok || contentType.includes('json')) return response;
 
@@ -39,7 +39,7 @@ async function keepFile(url, response) {
 export async function sendOperation(url, request, session) {
   const headers = new Headers({ ...request.headers, ...session.headers });
   if (headers.get('Idempotency-Key') !== IDEMPOTENCY_MARKER) {
-    return keepFile(url, await fetch(url, { ...request, headers }));
+    return storeFile(url, await fetch(url, { ...request, headers }));
   }
   const storageKey = [session.operator.id, url, request.body.replace(/\s/g, '')].join(' ');
   const key = getIdempotencyKey(storageKey);
