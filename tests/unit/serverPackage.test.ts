@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import functionsLock from '../../functions/package-lock.json';
 import functionsPackage from '../../functions/package.json';
 
-test.each(Object.entries(functionsPackage.dependencies))(
+it.each(Object.entries(functionsPackage.dependencies))(
   'deploys the version of %s that the tests ran with',
   (name, deployedVersion) => {
     const installedPackage = JSON.parse(readFileSync(`node_modules/${name}/package.json`, 'utf8'));

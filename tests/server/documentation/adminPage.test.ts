@@ -44,7 +44,7 @@ async function prepareCredit() {
 }
 
 describe('signing in', () => {
-  test('says when the password is wrong', async () => {
+  it('says when the password is wrong', async () => {
     const { email } = await getTownOperator();
     await page.goto(getAdminUrl('/docs'));
 
@@ -55,7 +55,7 @@ describe('signing in', () => {
     );
   });
 
-  test("refuses a member's account", async () => {
+  it("refuses a member's account", async () => {
     const member = await createMember();
     await page.goto(getAdminUrl('/docs'));
 
@@ -64,7 +64,7 @@ describe('signing in', () => {
     expect(await page.getByRole('alert').textContent()).toContain('管理ページを使えません');
   });
 
-  test('contacts no host but the function and Auth', async () => {
+  it('contacts no host but the function and Auth', async () => {
     const hostnames = new Set();
     page.on('request', (request) => hostnames.add(new URL(request.url()).hostname));
 
@@ -73,7 +73,7 @@ describe('signing in', () => {
     expect([...hostnames]).toEqual(['127.0.0.1']);
   });
 
-  test('shows a shop operator only the sections of their role', async () => {
+  it('shows a shop operator only the sections of their role', async () => {
     await signInOnAdminPage(page, await createShopOperator(await createShop()));
 
     expect(await page.locator('.opblock-tag').allTextContents()).toEqual([
@@ -86,7 +86,7 @@ describe('signing in', () => {
     ]);
   });
 
-  test('asks again when the token has expired, and then sends the request', async () => {
+  it('asks again when the token has expired, and then sends the request', async () => {
     const { operator, member, credit } = await prepareCredit();
     await page.route('**/v1/credits', (route) => route.fulfill({ status: 401 }), { times: 1 });
 
@@ -98,7 +98,7 @@ describe('signing in', () => {
   });
 });
 
-test('lists records in a table, with markup as text', async () => {
+it('lists records in a table, with markup as text', async () => {
   await createShop({ name: '<b>さくら堂</b>' });
   const list = await openAsTown('お店', 'お店の一覧を見る');
 
@@ -108,7 +108,7 @@ test('lists records in a table, with markup as text', async () => {
 });
 
 describe('files', () => {
-  test('starts an import as a dry run', async () => {
+  it('starts an import as a dry run', async () => {
     const shopImport = await openAsTown('お店', 'お店をファイルから取り込む');
     await shopImport.chooseFile(SHOP_FILE);
 
@@ -119,7 +119,7 @@ describe('files', () => {
     );
   });
 
-  test('imports the chosen file when dryRun is switched off', async () => {
+  it('imports the chosen file when dryRun is switched off', async () => {
     const shopImport = await openAsTown('お店', 'お店をファイルから取り込む');
     await shopImport.chooseFile(SHOP_FILE);
     await shopImport.selectParameter('dryRun', 'false');
@@ -129,7 +129,7 @@ describe('files', () => {
     expect(await listStoredShops()).toMatchObject([{ name: 'さくら菓子店' }]);
   });
 
-  test("lists a file's errors by line", async () => {
+  it("lists a file's errors by line", async () => {
     const shopImport = await openAsTown('お店', 'お店をファイルから取り込む');
     await shopImport.chooseFile(createCsv('名称,緯度,経度', '梅屋,,137.89'));
 
@@ -140,7 +140,7 @@ describe('files', () => {
     );
   });
 
-  test('downloads a CSV file with the BOM that Excel needs', async () => {
+  it('downloads a CSV file with the BOM that Excel needs', async () => {
     await setClock('2027-05-10T12:00:00+09:00');
     const settlement = await openAsTown('月ごとの精算', 'すべてのお店の精算額を見る');
     await settlement.fillParameter('month', '2027-04');
@@ -153,7 +153,7 @@ describe('files', () => {
     expect(await readFile(await (await download).path(), 'utf8')).toMatch(/^\uFEFF"?開始日/);
   });
 
-  test("opens a shop operator's own poster in a new tab", async () => {
+  it("opens a shop operator's own poster in a new tab", async () => {
     const shop = await createShop();
     await signInOnAdminPage(page, await createShopOperator(shop));
     const poster = await openOperation(page, 'ポスター', 'お店のポスターを印刷する');
@@ -169,7 +169,7 @@ describe('files', () => {
 });
 
 describe('the Idempotency-Key', () => {
-  test('is reused when the operator retries after a lost response', async () => {
+  it('is reused when the operator retries after a lost response', async () => {
     const { member, credit } = await prepareCredit();
     const dropResponse = (route) => route.fetch().then(() => route.abort());
     await page.route('**/v1/credits', dropResponse, { times: 1 });
@@ -180,7 +180,7 @@ describe('the Idempotency-Key', () => {
     expect((await getWallet(member)).points).toBe(10);
   });
 
-  test.each([
+  it.each([
     ['is reused when the operator declines a repeat', 'dismiss', 10],
     ['is replaced when the operator confirms a repeat', 'accept', 20],
   ])('%s', async (_description, answer, expectedPoints) => {

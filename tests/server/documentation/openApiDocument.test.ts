@@ -14,7 +14,7 @@ function findExampleIssues(schema, example) {
   return issues.filter(({ path }) => path.reduce((value, key) => value?.[key], example) !== '');
 }
 
-test('has one operation for every route', async () => {
+it('has one operation for every route', async () => {
   const { paths } = await getDocument();
 
   const operationIds = Object.values(paths)
@@ -24,7 +24,7 @@ test('has one operation for every route', async () => {
   expect(new Set(operationIds).size).toBe(adminRoutes.length);
 });
 
-test("takes a request body's fields from the route's schema", async () => {
+it("takes a request body's fields from the route's schema", async () => {
   const { paths } = await getDocument();
 
   expect(paths['/v1/shops'].post.requestBody.content['application/json'].schema).toMatchObject({
@@ -33,7 +33,7 @@ test("takes a request body's fields from the route's schema", async () => {
   });
 });
 
-test('documents the Idempotency-Key header as required', async () => {
+it('documents the Idempotency-Key header as required', async () => {
   const { paths } = await getDocument();
 
   expect(paths['/v1/credits'].post.parameters).toMatchObject([
@@ -41,7 +41,7 @@ test('documents the Idempotency-Key header as required', async () => {
   ]);
 });
 
-test('has a Japanese title for every route and tag', () => {
+it('has a Japanese title for every route and tag', () => {
   const untitledRoutes = adminRoutes.filter(
     (route) => !getRouteGuide(route) || !TAG_TITLES[route.tag],
   );
@@ -49,7 +49,7 @@ test('has a Japanese title for every route and tag', () => {
   expect(untitledRoutes.map((route) => `${route.method} ${route.path}`)).toEqual([]);
 });
 
-test("has examples that each route's schema accepts", () => {
+it("has examples that each route's schema accepts", () => {
   const issues = adminRoutes.flatMap((route) =>
     Object.values(getRouteGuide(route)?.examples ?? {})
       .flatMap((example) => findExampleIssues(route.body, example))
@@ -59,7 +59,7 @@ test("has examples that each route's schema accepts", () => {
   expect(issues).toEqual([]);
 });
 
-test('has every operation that the manual names', () => {
+it('has every operation that the manual names', () => {
   const pageTitles = adminRoutes.map(
     (route) => `${TAG_TITLES[route.tag]} › ${getRouteGuide(route)?.title}`,
   );

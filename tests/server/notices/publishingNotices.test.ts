@@ -85,13 +85,23 @@ describe('a notice dated in the future', () => {
     notice = await createNotice({ publishedAt: PUBLISHED_AT });
   });
 
-  it('is neither listed, counted nor pushed before its time', async () => {
-    await setClock('2027-03-02T07:59:59+09:00');
-    await runSchedules();
+  describe('one second before its time', () => {
+    beforeEach(async () => {
+      await setClock('2027-03-02T07:59:59+09:00');
+      await runSchedules();
+    });
 
-    expect(await listNotices()).toEqual([]);
-    expect((await callFunction(member, 'getHome', {})).unreadNoticeCount).toBe(0);
-    expect(await deliverPushMessages()).toEqual([]);
+    it('is not listed', async () => {
+      expect(await listNotices()).toEqual([]);
+    });
+
+    it('is not counted as unread', async () => {
+      expect((await callFunction(member, 'getHome', {})).unreadNoticeCount).toBe(0);
+    });
+
+    it('is not pushed', async () => {
+      expect(await deliverPushMessages()).toEqual([]);
+    });
   });
 
   it('cannot be opened by its id', async () => {

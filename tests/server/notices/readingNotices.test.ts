@@ -19,13 +19,16 @@ const openNotice = ({ id }) => callFunction(member, 'openNotice', { noticeId: id
 const getTitles = ({ notices }) => notices.map((notice) => notice.title);
 
 describe('getHome', () => {
-  it('returns the three newest notices and counts every unread one', async () => {
+  it('returns the three newest notices', async () => {
     await createNotices(4);
 
-    const home = await getHome();
+    expect(getTitles(await getHome())).toEqual(['Notice 4', 'Notice 3', 'Notice 2']);
+  });
 
-    expect(getTitles(home)).toEqual(['Notice 4', 'Notice 3', 'Notice 2']);
-    expect(home.unreadNoticeCount).toBe(4);
+  it('counts the unread notices beyond those three', async () => {
+    await createNotices(4);
+
+    expect((await getHome()).unreadNoticeCount).toBe(4);
   });
 
   it('sorts a backdated notice by its date', async () => {

@@ -1,6 +1,5 @@
 import { setClock } from '@dev/client/control';
 import { checkInAtSpot } from '@dev/client/quests';
-import { firestore } from '@functions/database/firestore';
 
 import { createMember } from '../../support/builders/members';
 import {
@@ -10,6 +9,7 @@ import {
   QUEST_NOON,
 } from '../../support/builders/quests';
 import { callAsTown } from '../../support/builders/town';
+import { findCollectionsContaining } from '../../support/serverDocuments';
 import { readRowAmounts, readRows } from '../../support/serverLedger';
 
 let member;
@@ -20,12 +20,6 @@ beforeEach(async () => {
   member = await createMember();
   spot = await createSpot({ name: 'Clock Tower' });
 });
-
-async function readDatabaseAsJson() {
-  const collections = await firestore.listCollections();
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  return JSON.stringify(snapshots.flatMap(({ docs }) => docs.map((document) => document.data())));
-}
 
 it('grants one key and names the spot in the row', async () => {
   await checkInAtSpot(member, spot);
@@ -131,5 +125,6 @@ it('grants one key for concurrent check-ins at one spot', async () => {
 it('does not store the position', async () => {
   await checkInAtSpot(member, spot, { lat: 36.312777, lng: 137.895333 });
 
-  expect(await readDatabaseAsJson()).not.toMatch(/36\.3127|137\.8953/);
+  expect(await findCollectionsContaining('36.3127')).toEqual([]);
+  expect(await findCollectionsContaining('137.8953')).toEqual([]);
 });

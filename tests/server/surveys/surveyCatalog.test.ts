@@ -47,10 +47,9 @@ describe('listSurveys', () => {
   });
 
   it('hides a survey until it opens', async () => {
-    const survey = await createSurvey({ opensAt: '2027-03-02T09:00:00+09:00' });
+    await createSurvey({ opensAt: '2027-03-02T09:00:00+09:00' });
 
     expect(await listSurveys()).toEqual([]);
-    await expect(getSurvey(member, survey)).rejects.toMatchObject({ reason: 'survey_not_found' });
   });
 
   it('shows a survey when it opens, without another write', async () => {
@@ -68,6 +67,14 @@ describe('listSurveys', () => {
     await setClock('2027-06-30T00:00:00Z');
 
     expect(await listSurveys()).toEqual([]);
+  });
+});
+
+describe('getSurvey', () => {
+  it('rejects a survey that has not opened', async () => {
+    const survey = await createSurvey({ opensAt: '2027-03-02T09:00:00+09:00' });
+
+    await expect(getSurvey(member, survey)).rejects.toMatchObject({ reason: 'survey_not_found' });
   });
 });
 
