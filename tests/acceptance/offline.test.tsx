@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createMember } from '../support/builders/members';
 import { renderApp } from '../support/renderApp';
 
-it('check 9: the app opens to "No connection" in airplane mode, and Retry works after reconnecting', async () => {
+test('check 9: the app opens to "No connection" in airplane mode, and Retry works after reconnecting', async () => {
   const member = await createMember({ points: 120 });
   const phone = await renderApp({
     member,

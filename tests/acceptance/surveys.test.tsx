@@ -5,7 +5,7 @@ import { createMember } from '../support/builders/members';
 import { createSurvey } from '../support/builders/surveys';
 import { renderApp } from '../support/renderApp';
 
-it('check 8: a survey with a 10 P reward raises the points by 10 and is read-only when reopened', async () => {
+test('check 8: a survey with a 10 P reward raises the points by 10 and is read-only when reopened', async () => {
   await createSurvey({ title: 'Shopping Survey', rewardPoints: 10 });
   const phone = await renderApp({ member: await createMember({ points: 500 }) });
   await pressButton(phone, 'Surveys');

@@ -81,6 +81,20 @@ it.each([
   expect(getButton('Exchange points')).toBeDisabled();
 });
 
+it.each([
+  ['goods', 'Exchange points'],
+  ['exchange', 'Exchange points'],
+  ['support', 'Donate points'],
+])('says that points cannot be returned before confirming kind=%s', async (kind, buttonName) => {
+  const phone = await openItem(await createExchangeItem({ kind }));
+
+  await pressButton(phone, buttonName);
+
+  expect(
+    within(screen.getByTestId('dialog')).getByText('Points cannot be returned.'),
+  ).toBeOnTheScreen();
+});
+
 describe('the confirm dialog', () => {
   let item;
   let phone;
@@ -92,13 +106,7 @@ describe('the confirm dialog', () => {
   });
 
   const confirmExchange = () => pressDialogButton(phone, 'Exchange 300 P');
-  const changeItem = (changes) => callAsTown('PATCH', `/v1/exchange-items/${item.id}`, changes);
-
-  it('says that points cannot be returned', () => {
-    expect(
-      within(screen.getByTestId('dialog')).getByText('Points cannot be returned.'),
-    ).toBeOnTheScreen();
-  });
+  const updateItem = (changes) => callAsTown('PATCH', `/v1/exchange-items/${item.id}`, changes);
 
   it('spends nothing on Cancel', async () => {
     await pressDialogButton(phone, 'Cancel');
@@ -132,7 +140,7 @@ describe('the confirm dialog', () => {
   });
 
   it('refuses a changed price', async () => {
-    await changeItem({ pricePoints: 400 });
+    await updateItem({ pricePoints: 400 });
 
     await confirmExchange();
 
@@ -140,21 +148,22 @@ describe('the confirm dialog', () => {
   });
 
   it('shows the new price after refusing the old one', async () => {
-    await changeItem({ pricePoints: 400 });
+    await updateItem({ pricePoints: 400 });
     await confirmExchange();
 
     await pressDialogButton(phone, 'Close');
 
-    expect(screen.getByLabelText('400 P')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('400 P')).toBeOnTheScreen();
   });
 
   it('keeps the price that it showed when the item is refreshed beneath it', async () => {
-    await changeItem({ pricePoints: 400 });
+    await updateItem({ pricePoints: 400 });
     await phone.sendToBackground();
     await phone.returnToForeground();
 
     await confirmExchange();
 
+    expect(network.getRequests('createExchange')).toMatchObject([{ pricePoints: 300 }]);
     expect((await getWallet(member)).points).toBe(500);
   });
 
@@ -167,12 +176,12 @@ describe('the confirm dialog', () => {
   });
 
   it('says that a deactivated item is gone', async () => {
-    await changeItem({ active: false });
+    await updateItem({ active: false });
 
     await confirmExchange();
     await pressDialogButton(phone, 'Close');
 
-    expect(screen.getByText('No longer available')).toBeOnTheScreen();
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
   });
 
   it('shows the order when the response is lost', async () => {

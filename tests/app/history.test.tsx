@@ -5,8 +5,13 @@ import { formatDigitGroups } from '@/utils/formatNumber';
 import { HISTORY_PAGE_SIZE } from '@contract/ledger';
 import { setClock } from '@dev/client/control';
 import { payShop } from '@dev/client/members';
+import { openTreasureBox } from '@dev/client/quests';
 
+import { getButton, pressButton } from '../support/app/screenActions';
+import { creditPurchase } from '../support/builders/finance';
 import { createMember, creditPoints } from '../support/builders/members';
+import { createShopOperator } from '../support/builders/operators';
+import { earnKeys, setPrizes } from '../support/builders/quests';
 import { createShop } from '../support/builders/town';
 import { network, renderApp } from '../support/renderApp';
 
@@ -22,8 +27,8 @@ async function createMemberWithPayment() {
   return { member, receipt };
 }
 
-async function pressAndWait(phone, role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function selectKeys(phone) {
+  fireEvent.press(screen.getByRole('radio', { name: 'Keys' }));
   await phone.waitForIdle();
 }
 
@@ -46,6 +51,30 @@ describe('the list', () => {
     expect(getAmounts()).toEqual(['−300 P', '+500 P']);
   });
 
+  it('shows the points that a shop credited for a purchase', async () => {
+    const member = await createMember();
+    const shop = await createShop({ name: 'Sakura Sweets' });
+    await creditPurchase(await createShopOperator(shop), member, shop, 1_000);
+
+    await openHistory(member);
+
+    expect(screen.getByTestId('history-row')).toHaveTextContent(
+      /^Sakura Sweets.*Shopping points\+10 P$/,
+    );
+  });
+
+  it('shows earned and spent keys under Keys', async () => {
+    const member = await createMember({ points: 500 });
+    await earnKeys(member, 1);
+    await setPrizes();
+    await openTreasureBox(member);
+    const phone = await openHistory(member);
+
+    await selectKeys(phone);
+
+    expect(getAmounts()).toEqual(['−1 key', '+1 key']);
+  });
+
   it('groups rows by their day in Japan', async () => {
     const member = await createMember();
     for (const time of ['09T23:59', '10T00:00', '10T09:00']) {
@@ -62,16 +91,16 @@ describe('the list', () => {
   it('shows only the type of the selected chip', async () => {
     const phone = await openHistory((await createMemberWithPayment()).member);
 
-    await pressAndWait(phone, 'button', 'Payments');
+    await pressButton(phone, 'Payments');
 
     expect(getAmounts()).toEqual(['−300 P']);
   });
 
   it('drops the type filter on switching to keys', async () => {
     const phone = await openHistory(await createMember());
-    await pressAndWait(phone, 'button', 'Payments');
+    await pressButton(phone, 'Payments');
 
-    await pressAndWait(phone, 'radio', 'Keys');
+    await selectKeys(phone);
 
     expect(network.getRequests('listHistory').at(-1)).toEqual({ currency: 'keys', locale: 'en' });
   });
@@ -126,7 +155,7 @@ describe('paging', () => {
     secondPage.disconnect();
     await screen.findByText('Try again later');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Show more' }));
+    fireEvent.press(getButton('Show more'));
 
     await waitFor(() => expect(getLoadedAmounts()).toHaveLength(HISTORY_PAGE_SIZE + 1));
   });

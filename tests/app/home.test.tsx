@@ -7,7 +7,9 @@ import { formatDigitGroups } from '@/utils/formatNumber';
 import { RECENT_PAYMENT_WINDOW_MS } from '@contract/payments';
 import { payShop } from '@dev/client/members';
 
+import { getButton } from '../support/app/screenActions';
 import { createMember, creditPoints } from '../support/builders/members';
+import { earnKeys } from '../support/builders/quests';
 import { createShop } from '../support/builders/town';
 import { decodeQrPath } from '../support/qrCode';
 import { network, renderApp } from '../support/renderApp';
@@ -16,10 +18,13 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('Home', () => {
   it('shows the balance and the keys from one call', async () => {
-    await renderApp({ member: await createMember({ points: 1280 }) });
+    const member = await createMember({ points: 1280 });
+    await earnKeys(member, 2);
+
+    await renderApp({ member });
 
     expect(screen.getByText('1,280 P')).toBeOnTheScreen();
-    expect(screen.getByLabelText('0 keys')).toBeOnTheScreen();
+    expect(screen.getByLabelText('2 keys')).toBeOnTheScreen();
     expect(network.getCallCount('getHome')).toBe(1);
   });
 
@@ -37,7 +42,7 @@ describe('Home', () => {
     await renderApp({ member: await createMember({ points: 500 }) });
     expect(screen.getByText('Try again later')).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    fireEvent.press(getButton('Retry'));
 
     expect(await screen.findByText('500 P')).toBeOnTheScreen();
   });
@@ -92,6 +97,31 @@ describe('Home', () => {
   });
 });
 
+describe('the tab bar', () => {
+  const TAB_NAMES = ['Home', 'Shops', 'Pay', 'Notices', 'Menu'];
+
+  it('lists its tabs in order', async () => {
+    await renderApp({ member: await createMember() });
+
+    expect(screen.getAllByTestId('tab').map((tab) => tab.props.accessibilityLabel)).toEqual(
+      TAB_NAMES,
+    );
+  });
+
+  it('opens the screen of each tab', async () => {
+    const phone = await renderApp({ member: await createMember() });
+    const routeNames = [];
+
+    for (const tab of screen.getAllByTestId('tab')) {
+      fireEvent.press(tab);
+      await phone.waitForIdle();
+      routeNames.push(phone.getRouteName());
+    }
+
+    expect(routeNames).toEqual(TAB_NAMES);
+  });
+});
+
 describe('the recent payment', () => {
   async function renderAfterPayment() {
     const member = await createMember({ points: 500 });
@@ -102,7 +132,7 @@ describe('the recent payment', () => {
   it('reopens its complete screen', async () => {
     const { phone, receipt } = await renderAfterPayment();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Show your payment again' }));
+    fireEvent.press(getButton('Show your payment again'));
 
     await phone.waitForRoute('PaymentComplete');
     expect(screen.getByText(formatDigitGroups(receipt.transactionNumber))).toBeOnTheScreen();
@@ -123,7 +153,7 @@ describe('the member card', () => {
   async function openMemberCard() {
     const member = await createMember();
     const phone = await renderApp({ member });
-    fireEvent.press(screen.getByRole('button', { name: 'Member card' }));
+    fireEvent.press(getButton('Member card'));
     await phone.waitForRoute('MemberCard');
     return member;
   }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getButton } from '../support/app/screenActions';
 import { createMember } from '../support/builders/members';
 import { createShop } from '../support/builders/town';
 import { network, renderApp } from '../support/renderApp';
@@ -71,7 +72,7 @@ describe('the list', () => {
     network.respondWithStatus('listShops', 503, { times: 1 });
     await openShops([{ name: 'Sakura Sweets' }]);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    fireEvent.press(getButton('Retry'));
 
     expect(await screen.findByText('Sakura Sweets')).toBeOnTheScreen();
   });
@@ -79,7 +80,7 @@ describe('the list', () => {
   it('fetches once for filtering and the detail screen', async () => {
     const phone = await openShops([{ name: 'Sakura Sweets', genre: 'grocery' }]);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Groceries' }));
+    fireEvent.press(getButton('Groceries'));
     fireEvent.press(screen.getByText('Sakura Sweets'));
     await phone.waitForRoute('ShopDetail');
 
@@ -159,7 +160,7 @@ describe('the detail screen', () => {
   it('leads to the scanner', async () => {
     const phone = await openDetail((await createShop()).id);
 
-    fireEvent.press(screen.getByRole('button', { name: "Scan the shop's code" }));
+    fireEvent.press(getButton("Scan the shop's code"));
 
     expect(phone.getRouteName()).toBe('Pay');
   });

@@ -5,7 +5,7 @@ import { setClock } from '@dev/client/control';
 
 import { pressDialogButton } from '../support/app/accountActions';
 import { getButton, getHomeBalance, pressButton } from '../support/app/screenActions';
-import { createMember } from '../support/builders/members';
+import { createMember, getWallet } from '../support/builders/members';
 import { createSurvey, getSurvey, QUESTIONS } from '../support/builders/surveys';
 import { callAsTown } from '../support/builders/town';
 import { network, renderApp } from '../support/renderApp';
@@ -38,12 +38,12 @@ function fillAnswers() {
 describe('the list', () => {
   it('shows each reward and closing date before answering', async () => {
     await createSurvey({ title: 'Rewarded', rewardPoints: 10, closesAt: CLOSES_AT });
-    await createSurvey({ title: 'Unpaid', rewardPoints: 0 });
+    await createSurvey({ title: 'Unrewarded', rewardPoints: 0 });
 
     await openSurveys();
 
     expect(getButton(/Rewarded/)).toHaveTextContent(/10 P.*Closes Mar 31, 2099 17:00/);
-    expect(getButton(/Unpaid/)).toHaveTextContent(/No points/);
+    expect(getButton(/Unrewarded/)).toHaveTextContent(/No points/);
   });
 
   it('says when there are no surveys', async () => {
@@ -72,6 +72,10 @@ describe('the form', () => {
     phone = await openSurvey(survey);
   });
 
+  it('states the reward before any answer', () => {
+    expect(screen.getByText('10 P')).toBeOnTheScreen();
+  });
+
   it('submits each type of answer', async () => {
     fillAnswers();
     fireEvent.press(screen.getByRole('checkbox', { name: 'Flowers' }));
@@ -91,7 +95,7 @@ describe('the form', () => {
 
     await pressButton(phone, 'Submit');
 
-    expect(screen.getByText('You received 10 P.')).toBeOnTheScreen();
+    expect(await screen.findByText('You received 10 P.')).toBeOnTheScreen();
   });
 
   it('marks a skipped required question and sends nothing', async () => {
@@ -154,7 +158,8 @@ describe('the form', () => {
 
     await pressButton(phone, 'Submit');
 
-    expect(screen.getByText(/This survey has changed/)).toBeOnTheScreen();
+    expect(await screen.findByText(/This survey has changed/)).toBeOnTheScreen();
+    await screen.findByRole('radio', { name: 'By car' });
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
     expect(screen.getByLabelText('Anything else?')).toHaveDisplayValue('More benches');
   });
@@ -167,6 +172,26 @@ describe('the form', () => {
 
     expect(screen.getByLabelText('Anything else?')).toHaveDisplayValue('More benches');
   });
+});
+
+it('thanks the member without points for a survey that has no reward', async () => {
+  const phone = await openSurvey(await createSurvey({ rewardPoints: 0 }));
+  fillAnswers();
+
+  await pressButton(phone, 'Submit');
+
+  expect(await screen.findByText('Your answers help to improve the town.')).toBeOnTheScreen();
+  expect((await getWallet(member)).points).toBe(0);
+});
+
+it('offers no Submit for a survey that has closed', async () => {
+  const survey = await createSurvey({ closesAt: CLOSES_AT });
+  await setClock(CLOSES_AT);
+
+  await openSurvey(survey);
+
+  expect(screen.getByText('This survey has closed.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
 });
 
 it('says that a deactivated survey is gone', async () => {

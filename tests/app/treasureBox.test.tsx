@@ -87,7 +87,7 @@ it('keeps the key and shows the new odds when they change behind the confirm', a
   await pressButton(phone, 'Open');
 
   expect(await screen.findByText(/The odds have changed/)).toBeOnTheScreen();
-  expect(screen.getByText('Win up to 1 P!')).toBeOnTheScreen();
+  expect(await screen.findByText('Win up to 1 P!')).toBeOnTheScreen();
   expect((await getWallet(member)).keys).toBe(2);
 });
 
@@ -101,7 +101,7 @@ it('shows the first draw when the response is lost', async () => {
   expect(await getWallet(member)).toEqual({ points: 10, keys: 1 });
 });
 
-it('shows the first draw after a restart when no answer arrived', async () => {
+it('shows the first draw after a restart when no response arrived', async () => {
   const phone = await openTreasureBoxScreen(member);
   network.dropResponse('openTreasureBox');
   network.dropRequest('resolvePendingRequest', { times: 1 });
@@ -114,7 +114,7 @@ it('shows the first draw after a restart when no answer arrived', async () => {
   expect(await getWallet(member)).toEqual({ points: 10, keys: 1 });
 });
 
-it('shows the first draw on Retry when no answer arrived', async () => {
+it('shows the first draw on Retry when no response arrived', async () => {
   const phone = await openTreasureBoxScreen(member);
   network.dropResponse('openTreasureBox');
   network.dropRequest('resolvePendingRequest', { times: 1 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { formatDigitGroups } from '@/utils/formatNumber';
 import { signInWithPassword } from '@dev/client/auth';
@@ -43,11 +43,11 @@ it('shows the e-mail address and the member number', async () => {
 });
 
 describe('changing the password', () => {
-  async function submitPasswords(member, changes = {}) {
-    const { current = member.password, replacement = NEW_PASSWORD } = changes;
+  async function submitPasswordChange(member, changes = {}) {
+    const { currentPassword = member.password, newPassword = NEW_PASSWORD } = changes;
     const phone = await openProfile(member, 'Change password');
-    fillField('Current password', current);
-    fillField('New password', replacement);
+    fillField('Current password', currentPassword);
+    fillField('New password', newPassword);
     await pressButton(phone, 'Save new password');
     return phone;
   }
@@ -55,7 +55,7 @@ describe('changing the password', () => {
   it('replaces the old password', async () => {
     const member = await createMember();
 
-    const phone = await submitPasswords(member);
+    const phone = await submitPasswordChange(member);
 
     await phone.waitForRoute('Profile');
     expect(await canSignIn(member, NEW_PASSWORD)).toBe(true);
@@ -63,7 +63,7 @@ describe('changing the password', () => {
   });
 
   it('keeps the phone signed in across a restart', async () => {
-    const phone = await submitPasswords(await createMember({ points: 500 }));
+    const phone = await submitPasswordChange(await createMember({ points: 500 }));
     await phone.waitForRoute('Profile');
 
     await phone.restart();
@@ -72,21 +72,21 @@ describe('changing the password', () => {
   });
 
   it('registers the phone for push messages again', async () => {
-    const phone = await submitPasswords(await createMember());
+    const phone = await submitPasswordChange(await createMember());
 
     await phone.waitForRoute('Profile');
 
-    expect(network.getCallCount('registerDevice')).toBe(2);
+    await waitFor(() => expect(network.getCallCount('registerDevice')).toBe(2));
   });
 
   it('refuses a wrong current password', async () => {
-    await submitPasswords(await createMember(), { current: 'wrong-password' });
+    await submitPasswordChange(await createMember(), { currentPassword: 'wrong-password' });
 
     expect(screen.getByText('The password is not correct.')).toBeOnTheScreen();
   });
 
   it('refuses a new password of 7 characters before replacing the session', async () => {
-    await submitPasswords(await createMember(), { replacement: '1234567' });
+    await submitPasswordChange(await createMember(), { newPassword: '1234567' });
 
     expect(screen.getByText('The password must have 8 to 128 characters.')).toBeOnTheScreen();
     expect(network.getCallCount('startSession')).toBe(0);
@@ -94,7 +94,7 @@ describe('changing the password', () => {
 
   it('keeps the phone signed in when the update fails', async () => {
     network.dropRequest('accounts:update');
-    const phone = await submitPasswords(await createMember({ points: 500 }));
+    const phone = await submitPasswordChange(await createMember({ points: 500 }));
     await screen.findByText('Try again later');
 
     await phone.restart();
@@ -105,7 +105,7 @@ describe('changing the password', () => {
   it('waits for the SMS code when two-step is on', async () => {
     const member = await createTwoStepMember();
 
-    await submitPasswords(member);
+    await submitPasswordChange(member);
 
     expect(screen.getByLabelText('Verification code')).toBeOnTheScreen();
     expect(await canSignIn(member, NEW_PASSWORD)).toBe(false);
@@ -113,7 +113,7 @@ describe('changing the password', () => {
 
   it('succeeds with the SMS code after a visit to the SMS app', async () => {
     const member = await createTwoStepMember();
-    const phone = await submitPasswords(member);
+    const phone = await submitPasswordChange(member);
     await phone.sendToBackground();
     await phone.returnToForeground();
 
@@ -125,7 +125,7 @@ describe('changing the password', () => {
 });
 
 describe('deleting the account', () => {
-  async function submitPassword(member, password = member.password) {
+  async function submitDeletionPassword(member, password = member.password) {
     const phone = await openProfile(member, 'Delete account');
     await screen.findByLabelText('Password');
     fillField('Password', password);
@@ -133,7 +133,7 @@ describe('deleting the account', () => {
     return phone;
   }
 
-  async function getStatus(member) {
+  async function getMemberStatus(member) {
     return (await callAsTown('GET', `/v1/members/${member.memberNumber}`)).status;
   }
 
@@ -151,25 +151,25 @@ describe('deleting the account', () => {
 
   it('deletes the account and signs out', async () => {
     const member = await createMember();
-    const phone = await submitPassword(member);
+    const phone = await submitDeletionPassword(member);
 
     await pressDialogButton(phone, 'Delete my account');
     await screen.findByText('Your account has been deleted');
     await pressDialogButton(phone, 'Close');
 
     await phone.waitForRoute('SignIn');
-    expect(await getStatus(member)).toBe('deleted');
+    expect(await getMemberStatus(member)).toBe('deleted');
   });
 
   it('offers no confirmation after a wrong password', async () => {
-    await submitPassword(await createMember(), 'wrong-password');
+    await submitDeletionPassword(await createMember(), 'wrong-password');
 
     expect(screen.getByText('The password is not correct.')).toBeOnTheScreen();
     expect(screen.queryByTestId('dialog')).toBeNull();
   });
 
-  it('keeps the account and the sign-in when the member backs out', async () => {
-    const phone = await submitPassword(await createMember({ points: 500 }));
+  it('keeps the account and the sign-in when the member cancels', async () => {
+    const phone = await submitDeletionPassword(await createMember({ points: 500 }));
 
     await pressDialogButton(phone, 'Keep my account');
 
@@ -179,17 +179,17 @@ describe('deleting the account', () => {
 
   it('needs the SMS code when two-step is on', async () => {
     const member = await createTwoStepMember();
-    const phone = await submitPassword(member);
+    const phone = await submitDeletionPassword(member);
 
     await submitCode(phone, await getLatestSmsCode());
     await pressDialogButton(phone, 'Delete my account');
 
-    expect(await getStatus(member)).toBe('deleted');
+    expect(await getMemberStatus(member)).toBe('deleted');
   });
 
   it('stays at the code step when a refresh finds the old session ended', async () => {
     const member = await createTwoStepMember();
-    const phone = await submitPassword(member);
+    const phone = await submitDeletionPassword(member);
     await callSupportRoute(member, 'end-session');
 
     await phone.sendToBackground();
@@ -200,14 +200,14 @@ describe('deleting the account', () => {
 
   it('succeeds on a retry after a failure', async () => {
     const member = await createMember();
-    const phone = await submitPassword(member);
+    const phone = await submitDeletionPassword(member);
     network.respondWithStatus('deleteAccount', 503, { times: 1 });
     await pressDialogButton(phone, 'Delete my account');
     await screen.findByText('Try again later');
 
     await pressDialogButton(phone, 'Delete my account');
 
-    expect(await getStatus(member)).toBe('deleted');
+    expect(await getMemberStatus(member)).toBe('deleted');
   });
 
   it('is refused to a member who was frozen meanwhile', async () => {
@@ -219,6 +219,6 @@ describe('deleting the account', () => {
     fillField('Password', member.password);
     await pressButton(phone, 'Continue');
 
-    expect(screen.getByText(/^This account is suspended/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^This account is suspended/)).toBeOnTheScreen();
   });
 });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import Encoding from 'encoding-japanese';
 
 import { advanceClock, setClock, updateStandInState } from '@dev/client/control';
 import { getLatestSmsCode } from '@dev/client/sms';
 
 import { fillField, openMenu, submitCode } from '../../support/app/accountActions';
-import { getButton, pressButton } from '../../support/app/screenActions';
+import { getButton, getHomeBalance, pressButton } from '../../support/app/screenActions';
 import { submitSignIn } from '../../support/app/signInActions';
 import {
   createTwoStepMember,
@@ -16,10 +17,6 @@ import {
 import { createMember } from '../../support/builders/members';
 import { updateSettings } from '../../support/builders/town';
 import { network, renderApp } from '../../support/renderApp';
-
-function toFullWidth(digits) {
-  return digits.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
-}
 
 async function openCodeScreen(member) {
   const phone = await renderApp();
@@ -48,7 +45,7 @@ describe('the sign-in code', () => {
   });
 
   it.each([
-    ['full-width digits', toFullWidth],
+    ['full-width digits', (code) => Encoding.toZenkakuCase(code)],
     ['a pasted space', (code) => `${code.slice(0, 3)} ${code.slice(3)}`],
   ])('is accepted with %s', async (_name, formatCode) => {
     const phone = await openCodeScreen(member);
@@ -105,7 +102,7 @@ describe('the sign-in code', () => {
 
     await openCodeScreen(member);
 
-    expect(screen.getByText('Try again later')).toBeOnTheScreen();
+    expect(await screen.findByText('Try again later')).toBeOnTheScreen();
     expect(getButton('Send a new code')).toBeEnabled();
   });
 
@@ -143,7 +140,7 @@ describe('the sign-in code', () => {
 
     await pressButton(phone, 'Not getting the code?');
 
-    expect(getButton('0000-00-0000')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: '0000-00-0000' })).toBeOnTheScreen();
   });
 });
 
@@ -181,15 +178,17 @@ describe('turning two-step on', () => {
 
     await submitPhoneNumber(phone, PHONE_NUMBER);
 
-    expect(screen.getByText('Try again later')).toBeOnTheScreen();
+    expect(await screen.findByText('Try again later')).toBeOnTheScreen();
   });
 });
 
 describe('turning two-step off', () => {
+  let member;
   let phone;
 
   beforeEach(async () => {
-    phone = await openSmsSettings(await createTwoStepMember());
+    member = await createTwoStepMember({ points: 120 });
+    phone = await openSmsSettings(member);
   });
 
   it('warns about changing the number', () => {
@@ -203,6 +202,18 @@ describe('turning two-step off', () => {
 
     await phone.waitForRoute('Security');
     expect(getButton('SMS verification')).toHaveAccessibilityValue({ text: 'Off' });
+  });
+
+  it('lets the next phone sign in without a code', async () => {
+    await pressButton(phone, 'Send a code to turn off');
+    await submitCode(phone, await getLatestSmsCode(), 'Turn off');
+    await phone.waitForRoute('Security');
+    const newPhone = await renderApp();
+
+    await submitSignIn(newPhone, member);
+
+    await newPhone.waitForRoute('Home');
+    expect(getHomeBalance()).toHaveAccessibleName('120 P');
   });
 
   it('refuses a wrong code', async () => {

@@ -10,22 +10,14 @@ import { createMember, creditPoints } from '../../support/builders/members';
 import { createShop, updateSettings } from '../../support/builders/town';
 import { network, renderApp, signInOnSecondPhone } from '../../support/renderApp';
 
-function refuseHome(reason) {
+function refuseGetHome(reason, options = {}) {
   const details = { reason, message: getRefusalMessage(reason, 'en') };
-  network.respondWithStatus('getHome', 401, { details });
-}
-
-async function refreshScreen(phone) {
-  await phone.sendToBackground();
-  await phone.returnToForeground();
+  network.respondWithStatus('getHome', 401, { details, ...options });
 }
 
 /** From History: goes back to a Home that ends the session, and signs `nextMember` in. */
 async function switchMembers(phone, nextMember) {
-  network.respondWithStatus('getHome', 401, {
-    times: 1,
-    details: { reason: 'session_ended', message: 'Signed out' },
-  });
+  refuseGetHome('session_ended', { times: 1 });
   await pressButton(phone, 'Back');
   await phone.waitForRoute('SignIn');
   await submitSignIn(phone, nextMember);
@@ -36,9 +28,10 @@ describe('a refused session', () => {
   it('tells the first phone that the account has moved', async () => {
     const member = await createMember();
     const phone = await renderApp({ member });
+    await phone.sendToBackground();
     await signInOnSecondPhone(member);
 
-    await refreshScreen(phone);
+    await phone.returnToForeground();
 
     expect(phone.getRouteName()).toBe('SignIn');
     expect(screen.getByText(/^Your account has moved to another phone/)).toBeOnTheScreen();
@@ -47,7 +40,7 @@ describe('a refused session', () => {
   it.each(['session_required', 'session_ended', 'account_deleted'])(
     'signs out with the message of %s',
     async (reason) => {
-      refuseHome(reason);
+      refuseGetHome(reason);
 
       const phone = await renderApp({ member: await createMember() });
 
@@ -58,7 +51,7 @@ describe('a refused session', () => {
 
   it('lets a frozen member call the town', async () => {
     await updateSettings({ contactPhone: '0000-11-2222' });
-    refuseHome('account_frozen');
+    refuseGetHome('account_frozen');
     const phone = await renderApp({ member: await createMember() });
 
     await pressButton(phone, '0000-11-2222');
@@ -69,7 +62,7 @@ describe('a refused session', () => {
 
 describe('a valid session', () => {
   it('survives token_missing', async () => {
-    refuseHome('token_missing');
+    refuseGetHome('token_missing');
 
     const phone = await renderApp({ member: await createMember() });
 
@@ -95,10 +88,10 @@ describe('a valid session', () => {
   });
 });
 
-describe('a late answer', () => {
+describe('a late response', () => {
   it('does not overwrite the balance after a payment', async () => {
     const phone = await renderApp({ member: await createMember({ points: 500 }) });
-    const oldHistory = network.holdResponse('listHistory');
+    const heldHistoryCall = network.holdResponse('listHistory');
     await phone.navigate('History');
     await pressButton(phone, 'Back');
     await scanShop(phone, await createShop());
@@ -107,7 +100,7 @@ describe('a late answer', () => {
     // A successful refresh would repair an overwritten balance and hide the fault.
     network.dropRequest('getHome');
 
-    await oldHistory.release();
+    await heldHistoryCall.release();
     await phone.waitForIdle();
 
     expect(getHomeBalance()).toHaveAccessibleName('200 P');
@@ -115,12 +108,12 @@ describe('a late answer', () => {
 
   it("does not show the previous member's balance", async () => {
     const phone = await renderApp({ member: await createMember({ points: 500 }) });
-    const oldHistory = network.holdResponse('listHistory');
+    const heldHistoryCall = network.holdResponse('listHistory');
     await phone.navigate('History');
     await switchMembers(phone, await createMember({ points: 70 }));
     network.dropRequest('getHome');
 
-    await oldHistory.release();
+    await heldHistoryCall.release();
     await phone.waitForIdle();
 
     expect(getHomeBalance()).toHaveAccessibleName('70 P');
@@ -129,14 +122,14 @@ describe('a late answer', () => {
   it('does not end the session that replaced its own', async () => {
     const member = await createMember();
     const phone = await renderApp({ member });
-    const oldHistory = network.holdRequest('listHistory');
+    const heldHistoryCall = network.holdRequest('listHistory');
     await phone.navigate('History');
     await switchMembers(phone, member);
 
-    const answer = await oldHistory.release();
+    const response = await heldHistoryCall.release();
     await phone.waitForIdle();
 
-    expect(answer.error.details.reason).toBe('session_replaced');
+    expect(response.error.details.reason).toBe('session_replaced');
     expect(phone.getRouteName()).toBe('Home');
   });
 });

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { addresses, PROJECT_ID } from '@dev/client/addresses';
 import { requestJson } from '@dev/client/http';
 
+import { fillField } from '../../support/app/accountActions';
 import { getHomeBalance, pressButton } from '../../support/app/screenActions';
 import { submitSignIn, submitSignUp } from '../../support/app/signInActions';
 import { createMember } from '../../support/builders/members';
@@ -19,8 +20,8 @@ async function listResetRecipients() {
   return oobCodes.map(({ email }) => email);
 }
 
-async function requestReset(phone, email) {
-  fireEvent.changeText(screen.getByLabelText('E-mail address'), email);
+async function requestPasswordReset(phone, email) {
+  fillField('E-mail address', email);
   await pressButton(phone, 'Forgot your password?');
   await pressButton(phone, 'Send e-mail');
 }
@@ -98,6 +99,15 @@ describe('sign-up', () => {
     expect(network.getCallCount('accounts:signUp')).toBe(0);
   });
 
+  it('accepts a password of 8 characters', async () => {
+    const phone = await renderApp();
+
+    await submitSignUp(phone, { email: 'hana@example.jp', password: '12345678' });
+
+    await phone.waitForRoute('Home');
+    expect(getHomeBalance()).toHaveAccessibleName('0 P');
+  });
+
   it("refuses another member's address", async () => {
     const { email } = await createMember();
     const phone = await renderApp();
@@ -135,7 +145,7 @@ describe('forgot password', () => {
     const { email } = await createMember();
     const phone = await renderApp();
 
-    await requestReset(phone, email);
+    await requestPasswordReset(phone, email);
 
     expect(await screen.findByText('Check your inbox')).toBeOnTheScreen();
     expect(await listResetRecipients()).toContain(email);
@@ -144,7 +154,7 @@ describe('forgot password', () => {
   it('does not reveal that an address is unknown', async () => {
     const phone = await renderApp();
 
-    await requestReset(phone, 'unknown@example.jp');
+    await requestPasswordReset(phone, 'unknown@example.jp');
 
     expect(await screen.findByText('Check your inbox')).toBeOnTheScreen();
   });
@@ -153,7 +163,7 @@ describe('forgot password', () => {
     const phone = await renderApp();
     network.dropRequest('accounts:sendOobCode');
 
-    await requestReset(phone, 'hana@example.jp');
+    await requestPasswordReset(phone, 'hana@example.jp');
 
     expect(await screen.findByText('Try again later')).toBeOnTheScreen();
   });

@@ -23,6 +23,8 @@ const openNotice = ({ id }) => openRoute('NoticeDetail', { noticeId: id });
 const getNoticesTab = () => screen.getByLabelText('Notices');
 const getListedTitles = () =>
   screen.getAllByTestId('notice-title').map(({ props }) => props.children);
+const getNumberedTitles = () =>
+  screen.getAllByText(/^Notice \d$/).map(({ props }) => props.children);
 const getUnreadButtons = () => screen.queryAllByRole('button', { name: /^Unread/ });
 
 describe('Home', () => {
@@ -31,11 +33,7 @@ describe('Home', () => {
 
     await renderApp({ member });
 
-    expect(screen.getAllByText(/^Notice \d$/).map(({ props }) => props.children)).toEqual([
-      'Notice 4',
-      'Notice 3',
-      'Notice 2',
-    ]);
+    expect(getNumberedTitles()).toEqual(['Notice 4', 'Notice 3', 'Notice 2']);
   });
 
   it('leads to the whole list', async () => {
@@ -62,6 +60,14 @@ describe('the list', () => {
     expect(getButton('Unread, New sweets, Sakura Sweets, Jan 10, 2025')).toHaveTextContent(/^Shop/);
   });
 
+  it('tags a notice without a shop as "Town"', async () => {
+    await createNotice({ title: 'Road closure' });
+
+    await openNotices();
+
+    expect(getButton(/Road closure/)).toHaveTextContent(/^Town/);
+  });
+
   it('lowers the badge and removes the dot of a notice that was read', async () => {
     await createNotices(2);
     const phone = await openNotices();
@@ -69,7 +75,7 @@ describe('the list', () => {
     await pressButton(phone, /Notice 1/);
     await pressButton(phone, 'Back');
 
-    expect(getNoticesTab()).toHaveAccessibilityValue({ text: '1 unread' });
+    await waitFor(() => expect(getNoticesTab()).toHaveAccessibilityValue({ text: '1 unread' }));
     expect(getUnreadButtons()).toHaveLength(1);
   });
 
@@ -195,11 +201,8 @@ describe("a shop's page", () => {
 
     await openRoute('ShopDetail', { shopId: shop.id });
 
-    expect(screen.getAllByText(/^Notice \d$/).map(({ props }) => props.children)).toEqual([
-      'Notice 4',
-      'Notice 3',
-      'Notice 2',
-    ]);
+    await screen.findByText('Notice 4');
+    expect(getNumberedTitles()).toEqual(['Notice 4', 'Notice 3', 'Notice 2']);
   });
 
   it('shows older notices on request', async () => {

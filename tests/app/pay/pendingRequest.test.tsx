@@ -17,7 +17,7 @@ async function listRowAmounts(member) {
   return rows.map((row) => row.amount);
 }
 
-/** Pays 300 of 1,000 P. The server commits it, but the app gets no answer to either call. */
+/** Pays 300 of 1,000 P. The server commits it, but the app gets no response to either call. */
 async function createPendingPayment() {
   const context = await openAmountForm({ points: 1000 });
   network.dropResponse('createPayment', { times: 1 });
@@ -27,13 +27,13 @@ async function createPendingPayment() {
   return context;
 }
 
-async function moveAccountAway(phone, member) {
+async function signOutByReplacingSession(phone, member) {
   await signInOnSecondPhone(member);
   await pressButton(phone, 'Retry');
   await phone.waitForRoute('SignIn');
 }
 
-describe('a payment without an answer', () => {
+describe('a payment without a response', () => {
   it('shows the complete screen when only the response was lost', async () => {
     const { phone, member } = await openAmountForm({ points: 1000 });
     network.dropResponse('createPayment');
@@ -53,6 +53,7 @@ describe('a payment without an answer', () => {
     await phone.restart();
 
     await phone.waitForRoute('PaymentComplete');
+    expect(screen.getByText('700 P')).toBeOnTheScreen();
     expect(network.getCallCount('createPayment')).toBe(1);
     expect((await getWallet(member)).points).toBe(700);
   });
@@ -64,9 +65,21 @@ describe('a payment without an answer', () => {
     delayedRequest.disconnect();
     await screen.findByText('Try again later');
 
-    const answer = await delayedRequest.release();
+    const response = await delayedRequest.release();
 
-    expect(answer.error.details.reason).toBe('request_cancelled');
+    expect(response.error.details.reason).toBe('request_cancelled');
+    expect((await getWallet(member)).points).toBe(1000);
+  });
+
+  it('times out after 10 seconds with "Try again later" and an unchanged balance', async () => {
+    const { phone, member } = await openAmountForm({ points: 1000 });
+    network.holdRequest('createPayment');
+    const startedAtMs = Date.now();
+
+    await payAmount(phone, 300);
+
+    expect(await screen.findByText('Try again later', {}, { timeout: 30_000 })).toBeOnTheScreen();
+    expect(Date.now() - startedAtMs).toBeGreaterThanOrEqual(10_000);
     expect((await getWallet(member)).points).toBe(1000);
   });
 
@@ -80,8 +93,8 @@ describe('a payment without an answer', () => {
     await pressButton(phone, 'Pay 300 P');
 
     await phone.waitForRoute('PaymentComplete');
-    const [first, second] = network.getRequests('createPayment');
-    expect(second.idempotencyKey).not.toBe(first.idempotencyKey);
+    const [firstRequest, secondRequest] = network.getRequests('createPayment');
+    expect(secondRequest.idempotencyKey).not.toBe(firstRequest.idempotencyKey);
   });
 
   it('announces to screen readers that it may have gone through', async () => {
@@ -169,7 +182,7 @@ describe('a pending payment', () => {
 
   it('is resolved when its member signs in again', async () => {
     const { phone, member } = await createPendingPayment();
-    await moveAccountAway(phone, member);
+    await signOutByReplacingSession(phone, member);
 
     await submitSignIn(phone, member);
 
@@ -179,7 +192,7 @@ describe('a pending payment', () => {
 
   it('does not block another member on the same phone', async () => {
     const { phone, member, shop } = await createPendingPayment();
-    await moveAccountAway(phone, member);
+    await signOutByReplacingSession(phone, member);
     await submitSignIn(phone, await createMember({ points: 50 }));
     await phone.waitForRoute('Home');
 
