@@ -33,8 +33,8 @@ export const creditRefusals = {
   },
   member_numbers_missing: {
     code: 'invalid-argument',
-    ja: 'ファイルに会員番号がありません。「会員番号」の列に、1行に1人ずつ入力してください。',
-    en: 'The file has no member numbers. Put one on each line, in a "memberNumber" column.',
+    ja: 'ファイルに会員番号がありません。「会員番号」の列に、10けたの数字だけを1行に1人ずつ入力してください。',
+    en: 'The file has no member numbers. Put one on each line, as 10 plain digits, in a "memberNumber" column.',
   },
   reversal_too_late: {
     code: 'failed-precondition',
