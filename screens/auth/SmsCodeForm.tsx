@@ -7,6 +7,7 @@ import Banner from '@/components/Banner';
 import Button from '@/components/Button';
 import FormIntro from '@/components/FormIntro';
 import FormTextField from '@/components/FormTextField';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTranslation } from '@/hooks/useTranslation';
 import { createZodResolver } from '@/utils/createZodResolver';
@@ -48,6 +49,7 @@ export default function SmsCodeForm({
     resolver: createZodResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
+  useAnnouncement(sending.data && t('account.code.sent'));
 
   const { error } = verification;
   const isCodeVoid = isRefusedFor(error, 'sms_code_void');

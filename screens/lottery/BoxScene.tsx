@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { spacing } from '@/theme';
 
 import AnimatedBox from './AnimatedBox';
@@ -25,9 +24,7 @@ export default function BoxScene({
   prizePoints,
   children,
 }: BoxSceneProps): ReactElement {
-  const isShortScreen = useIsShortScreen();
-  const isLargeText = useIsLargeText();
-  const sizes = isShortScreen || isLargeText ? SIZES.compact : SIZES.regular;
+  const sizes = useIsCompact() ? SIZES.compact : SIZES.regular;
   const isOpen = prizePoints !== undefined;
   const isWin = isOpen && prizePoints > 0;
 

@@ -18,6 +18,7 @@ export default function MarkAllReadButton(): ReactElement {
   const getErrorMessage = useErrorMessage();
   const markAllRead = useApiMutation('markAllNoticesRead', {
     invalidates: ['listNotices'],
+    onSuccess: () => showToast('success', t('notices.markedAllRead')),
     onError: (error) => showToast('error', getErrorMessage(error)),
   });
 

@@ -7,11 +7,10 @@ import Chip from '@/components/Chip';
 import Divider from '@/components/Divider';
 import PointsAmount from '@/components/PointsAmount';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTranslation } from '@/hooks/useTranslation';
 import { sizes, spacing } from '@/theme';
 import { formatNumber, formatPoints } from '@/utils/formatNumber';
-
-import { useIsCompact } from './useIsCompact';
 
 type AmountCardProps = { amount: number; balance: number; error?: string; onUseAll: () => void };
 

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import SpringPressable from '@/components/SpringPressable';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radii, sizes, spacing } from '@/theme';
 
 import type { KeypadKey } from './paymentRules';
-import { useIsCompact } from './useIsCompact';
 
 const KEY_ROWS: KeypadKey[][] = [
   ['1', '2', '3'],

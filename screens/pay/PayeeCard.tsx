@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import ArtworkTile from '@/components/ArtworkTile';
 import Card from '@/components/Card';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import type { Shop } from '@contract/shops';
-
-import { useIsCompact } from './useIsCompact';
 
 type PayeeCardProps = { shop: Shop };
 

@@ -9,6 +9,7 @@ import DetailRow from '@/components/DetailRow';
 import PointsAmount from '@/components/PointsAmount';
 import Screen from '@/components/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
@@ -17,7 +18,6 @@ import { formatDigitGroups, formatPoints } from '@/utils/formatNumber';
 
 import LiveClock from './LiveClock';
 import SuccessBadge from './SuccessBadge';
-import { useIsCompact } from './useIsCompact';
 
 const LONG_SHOP_NAME_LENGTH = 20;
 

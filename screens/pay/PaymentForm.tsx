@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import Button from '@/components/Button';
 import Screen from '@/components/Screen';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSpending } from '@/hooks/useSpending';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
@@ -21,7 +22,6 @@ import Keypad from './Keypad';
 import PayeeCard from './PayeeCard';
 import PaymentConfirmDialog from './PaymentConfirmDialog';
 import { applyKeypadKey, findAmountProblem, getMaxAmount } from './paymentRules';
-import { useIsCompact } from './useIsCompact';
 
 type PaymentFormProps = { shop: Shop; qrToken: string; balance: number; onRefused: () => void };
 

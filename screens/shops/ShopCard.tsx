@@ -10,11 +10,12 @@ import {
 
 import AppText from '@/components/AppText';
 import Card from '@/components/Card';
-import GenreTile from '@/components/GenreTile';
 import Icon from '@/components/Icon';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import type { Shop } from '@contract/shops';
+
+import GenreTile from './GenreTile';
 
 type ShopCardProps = { shop: Shop; style?: StyleProp<ViewStyle> };
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Card from '@/components/Card';
 import Divider from '@/components/Divider';
-import GenreTile from '@/components/GenreTile';
 import Tag from '@/components/Tag';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/hooks/useTheme';
@@ -13,6 +12,7 @@ import { radii, spacing } from '@/theme';
 import { getBoundingRegion } from '@/utils/getBoundingRegion';
 import type { Shop } from '@contract/shops';
 
+import GenreTile from './GenreTile';
 import ShopFact from './ShopFact';
 import ShopPin from './ShopPin';
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import GenreTile from '@/components/GenreTile';
 import { useTheme } from '@/hooks/useTheme';
 import { radii } from '@/theme';
 import type { Genre } from '@contract/shops';
+
+import GenreTile from './GenreTile';
 
 type ShopPinProps = { genre: Genre; isSelected: boolean };
 

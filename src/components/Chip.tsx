@@ -10,7 +10,6 @@ import SpringPressable from './SpringPressable';
 
 type ChipProps = {
   label: string;
-  accessibilityLabel?: string;
   isSelected?: boolean;
   trailingIcon?: IconName;
   onPress: () => void;
@@ -18,7 +17,6 @@ type ChipProps = {
 
 export default function Chip({
   label,
-  accessibilityLabel = label,
   isSelected = false,
   trailingIcon,
   onPress,
@@ -29,7 +27,7 @@ export default function Chip({
 
   return (
     <SpringPressable
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={styles.touchTarget}

@@ -4,7 +4,7 @@ import Icon, { type IconName } from './Icon';
 import RowContent, { type RowContentProps } from './RowContent';
 import SpringPressable from './SpringPressable';
 
-type ChoiceRowProps = Pick<RowContentProps, 'title' | 'subtitle' | 'value'> & {
+type ChoiceRowProps = Pick<RowContentProps, 'title' | 'subtitle'> & {
   role?: 'radio' | 'checkbox';
   isChecked: boolean;
   isDisabled?: boolean;

@@ -17,7 +17,9 @@ export default function FormIntro({ artwork, title, message }: FormIntroProps): 
     <Card style={styles.card}>
       {!isLargeText && <ArtworkTile name={artwork} size={64} />}
       <View style={styles.texts}>
-        <AppText variant="heading">{title}</AppText>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
         <AppText variant="secondary" color="textSecondary">
           {message}
         </AppText>

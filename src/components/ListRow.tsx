@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import Icon from './Icon';
 import RowContent, { type RowContentProps } from './RowContent';
@@ -10,7 +11,12 @@ type ListRowProps = RowContentProps & {
 };
 
 export default function ListRow({ onPress, ...content }: ListRowProps): ReactElement {
-  if (!onPress) return <RowContent {...content} />;
+  if (!onPress)
+    return (
+      <View accessible>
+        <RowContent {...content} />
+      </View>
+    );
 
   return (
     <SpringPressable

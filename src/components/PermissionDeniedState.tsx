@@ -6,20 +6,18 @@ import { useTranslation } from '@/hooks/useTranslation';
 import Button from './Button';
 import EmptyState, { type EmptyStateProps } from './EmptyState';
 
-type PermissionDeniedStateProps = EmptyStateProps & {
-  /** Opens the app's page in the phone's settings unless given. */
-  onOpenSettings?: () => void;
-};
-
 export default function PermissionDeniedState({
   children,
-  onOpenSettings = () => void Linking.openSettings(),
   ...stateProps
-}: PermissionDeniedStateProps): ReactElement {
+}: EmptyStateProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState {...stateProps}>
-      <Button label={t('common.openSettings')} icon="settings-outline" onPress={onOpenSettings} />
+      <Button
+        label={t('common.openSettings')}
+        icon="settings-outline"
+        onPress={() => void Linking.openSettings()}
+      />
       {children}
     </EmptyState>
   );

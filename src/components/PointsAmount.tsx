@@ -7,7 +7,7 @@ import { formatNumber, formatPoints } from '@/utils/formatNumber';
 
 import AppText from './AppText';
 
-const FONT_SIZES = { small: 22, medium: 34, large: 50, huge: 72 };
+const FONT_SIZES = { medium: 34, large: 50, huge: 72 };
 
 // "100,000 P" is about 4.8 times as wide as its font size, and stands inside a card's margins.
 const WIDEST_AMOUNT_EM = 4.8;

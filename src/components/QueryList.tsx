@@ -21,10 +21,7 @@ type Paging = {
   fetchNextPage: () => Promise<unknown>;
 };
 
-type QueryListProps<Item> = Pick<
-  FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'testID'
-> & {
+type QueryListProps<Item> = Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor' | 'testID'> & {
   query: QueryState<unknown> & Partial<Paging>;
   /** The items of every loaded page. */
   items: Item[];

@@ -12,7 +12,7 @@ type RefreshWarningProps = { isRetrying: boolean; onRetry: () => void };
 export default function RefreshWarning({ isRetrying, onRetry }: RefreshWarningProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Banner tone="warning" message={t('common.refreshFailed')}>
+    <Banner isAnnounced tone="warning" message={t('common.refreshFailed')}>
       <Button
         label={t('common.refresh')}
         icon="refresh"

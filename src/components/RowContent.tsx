@@ -5,14 +5,12 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { sizes, spacing } from '@/theme';
 
 import AppText from './AppText';
-import Icon, { type IconName } from './Icon';
 
 export type RowContentProps = {
   title: string;
   subtitle?: string;
   value?: string;
-  /** An Ionicons name, or an element such as `Tile`. */
-  icon?: IconName | ReactElement;
+  icon?: ReactElement;
   isDestructive?: boolean;
   accessory?: ReactElement;
 };
@@ -35,11 +33,7 @@ export default function RowContent({
 
   return (
     <View style={styles.row}>
-      {typeof icon === 'string' ? (
-        <Icon name={icon} size={24} color={isDestructive ? 'danger' : 'primary'} />
-      ) : (
-        icon
-      )}
+      {icon}
       <View style={styles.texts}>
         <AppText variant="bodyBold" color={isDestructive ? 'danger' : 'text'}>
           {title}

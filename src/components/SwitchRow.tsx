@@ -8,23 +8,16 @@ import SpringPressable from './SpringPressable';
 
 type SwitchRowProps = Pick<RowContentProps, 'title' | 'subtitle' | 'icon'> & {
   isOn: boolean;
-  isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 };
 
 /** The whole row is the switch, which makes a larger target than the native control alone. */
-export default function SwitchRow({
-  isOn,
-  isDisabled = false,
-  onChange,
-  ...content
-}: SwitchRowProps): ReactElement {
+export default function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   const indicator = (
     <View aria-hidden style={styles.indicator}>
       <Switch
         value={isOn}
-        disabled={isDisabled}
         trackColor={{ false: colors.fieldBorder, true: colors.primary }}
         thumbColor={colors.white}
       />
@@ -38,7 +31,6 @@ export default function SwitchRow({
       aria-label={content.title}
       aria-checked={isOn}
       accessibilityHint={content.subtitle}
-      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
     >
       <RowContent {...content} accessory={indicator} />

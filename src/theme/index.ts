@@ -11,7 +11,6 @@ const fixedColors = {
   /** The text on `white`. */
   teal: '#006F83',
   amber: '#FFC247',
-  coral: '#FF7A66',
   sparkle: '#FFE066',
   /** A translucent panel on a gradient. */
   glass: 'rgba(255, 255, 255, 0.12)',

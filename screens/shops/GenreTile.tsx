@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import Icon, { type IconName } from '@/components/Icon';
+import Tile, { type TileProps } from '@/components/Tile';
 import type { Tint } from '@/theme';
 import type { Genre } from '@contract/shops';
-
-import Icon, { type IconName } from './Icon';
-import Tile, { type TileProps } from './Tile';
 
 type GenreTileProps = Pick<TileProps, 'size' | 'style'> & { genre: Genre };
 
