@@ -3,12 +3,11 @@ import type { Browser } from 'playwright-core';
 
 import { resetClock } from '../client/control';
 import type { DemoTown } from '../demoTown/demoTown';
+import { changeAppearance } from './changeAppearance';
 import { createPhone, type Scenarios } from './phone';
 import type { Variant } from './variants';
 
 const ACTION_TIMEOUT_MS = 20_000;
-const RELAYOUT_DURATION_MS = 300;
-const IDLE_TIMEOUT_MS = 1500;
 
 export type Scenario = { area: string; name: string; run: Scenarios[string] };
 type Environment = { browser: Browser; appUrl: string; town: DemoTown };
@@ -38,14 +37,7 @@ export async function runScenario(
   async function applyVariant(variant: Variant): Promise<void> {
     if (variant === currentVariant) return;
     currentVariant = variant;
-    await page.emulateMedia({ colorScheme: variant.colorScheme });
-    await page.setViewportSize(variant.viewport);
-    await page.waitForTimeout(RELAYOUT_DURATION_MS);
-    // On a busy machine, React may still be rendering the new theme.
-    await page.evaluate(
-      (timeout) => new Promise((resolve) => requestIdleCallback(resolve, { timeout })),
-      IDLE_TIMEOUT_MS,
-    );
+    await changeAppearance(page, variant);
   }
 
   async function saveScreenshots(captureName?: string): Promise<void> {

@@ -73,16 +73,17 @@ export default function SmsCodeForm({
 
   return (
     <>
-      <FormIntro
-        artwork="phone"
-        title={t('account.code.introTitle')}
-        message={t('account.code.introMessage', { length: SMS_CODE_LENGTH, phoneLastDigits })}
-      />
-      {sending.error && (
+      {sending.error ? (
         <Banner
           tone="danger"
           title={t('account.code.notSent')}
           message={getErrorMessage(sending.error)}
+        />
+      ) : (
+        <FormIntro
+          artwork="phone"
+          title={t('account.code.introTitle')}
+          message={t('account.code.introMessage', { length: SMS_CODE_LENGTH, phoneLastDigits })}
         />
       )}
       {/* No maxLength: it would cut off a pasted code that contains a space. */}

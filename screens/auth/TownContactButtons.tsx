@@ -5,10 +5,12 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import { normalizeDigits } from '@contract/textInput';
 
 export default function TownContactButtons(): ReactElement | null {
+  const { t } = useTranslation();
   const town = useApiQuery('getTown', {}).data?.town;
   const openUrl = useOpenUrl();
   if (!town) return null;
@@ -28,7 +30,7 @@ export default function TownContactButtons(): ReactElement | null {
       )}
       {town.contactEmail !== '' && (
         <Button
-          label={town.contactEmail}
+          label={t('menu.contact.sendEmail')}
           icon="mail-outline"
           variant="outline"
           size="small"

@@ -8,6 +8,7 @@ import Card from '@/components/Card';
 import DetailRow from '@/components/DetailRow';
 import Divider from '@/components/Divider';
 import Screen from '@/components/Screen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
@@ -19,6 +20,7 @@ import { formatBalance, formatRowAmount, ROW_ARTWORK } from './rowAppearance';
 /** Static and without a check mark, so that staff cannot mistake it for the payment-complete screen. */
 export default function ReceiptScreen({ route }: RootScreenProps<'Receipt'>): ReactElement {
   const { t, locale } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { row } = route.params;
   const typeName = t(`history.types.${row.type}`);
 
@@ -34,7 +36,7 @@ export default function ReceiptScreen({ route }: RootScreenProps<'Receipt'>): Re
       )}
       <Card style={styles.card}>
         <View style={styles.summary}>
-          <ArtworkTile name={ROW_ARTWORK[row.type]} />
+          {!isLargeText && <ArtworkTile name={ROW_ARTWORK[row.type]} />}
           <View style={styles.summaryTexts}>
             <AppText role="heading" variant="heading">
               {row.label ?? typeName}

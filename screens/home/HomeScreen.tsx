@@ -31,7 +31,13 @@ export default function HomeScreen(): ReactElement {
       contentStyle={styles.content}
       onRefresh={query.refetch}
     >
-      <View style={[styles.skyline, { backgroundColor: colors.header }]}>
+      <View
+        style={[
+          styles.skyline,
+          query.error && styles.skylineAboveError,
+          { backgroundColor: colors.header },
+        ]}
+      >
         <TownArtwork />
       </View>
       <QueryView query={query} skeleton={<HomeSkeleton />}>
@@ -53,4 +59,5 @@ const styles = StyleSheet.create({
   content: { paddingTop: 0 },
   // The negative bottom margin stands the town on the balance card.
   skyline: { marginHorizontal: -spacing.md, marginBottom: -spacing.md - 3 },
+  skylineAboveError: { marginBottom: 0 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import ArtworkTile from '@/components/ArtworkTile';
 import Card from '@/components/Card';
 import ListRow from '@/components/ListRow';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
@@ -19,13 +20,14 @@ export default function RecentPaymentCard({
 }: RecentPaymentCardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const elapsedMs = useServerNow() - Date.parse(receipt.createdAt);
   if (elapsedMs > RECENT_PAYMENT_WINDOW_MS) return null;
 
   return (
     <Card style={styles.card}>
       <ListRow
-        icon={<ArtworkTile name="receipt" size={44} />}
+        icon={isLargeText ? undefined : <ArtworkTile name="receipt" size={44} />}
         title={t('home.recentPayment.title')}
         subtitle={t('home.recentPayment.summary', {
           shopName: receipt.shopName,

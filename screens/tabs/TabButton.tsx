@@ -46,7 +46,7 @@ export default function TabButton({
         color={isEmphasized ? 'primary' : 'textSecondary'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.25}
+        maxFontSizeMultiplier={1.15}
       >
         {label}
       </AppText>

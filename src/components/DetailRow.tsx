@@ -23,9 +23,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: spacing.lg,
     paddingVertical: 6,
   },
-  value: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/theme';
 
@@ -30,6 +31,7 @@ export default function DialogCard({
 }: DialogCardProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const margins = { marginTop: insets.top + spacing.lg, marginBottom: insets.bottom + spacing.lg };
 
   return (
@@ -45,7 +47,9 @@ export default function DialogCard({
         style={[styles.card, margins, { backgroundColor: colors.card }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {artwork && <ArtworkTile name={artwork} size={72} style={styles.artwork} />}
+          {artwork && !isLargeText && (
+            <ArtworkTile name={artwork} size={72} style={styles.artwork} />
+          )}
           <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>

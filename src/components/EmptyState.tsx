@@ -37,11 +37,11 @@ export default function EmptyState({
         size={Math.min(height * 0.15, MAX_ARTWORK_SIZE)}
         style={styles.artwork}
       />
-      <AppText role="heading" variant="title" align="center">
+      <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={1.7}>
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText color="textSecondary" align="center">
+        <AppText color="textSecondary" align="center" style={styles.message}>
           {message}
         </AppText>
       )}
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   artwork: { marginBottom: spacing.sm, borderRadius: radii.round },
+  message: { alignSelf: 'stretch' },
   actions: { width: '100%', maxWidth: 320, gap: spacing.md, marginTop: spacing.md },
 });

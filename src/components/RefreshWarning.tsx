@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/hooks/useTranslation';
+import { spacing } from '@/theme';
 
 import Banner from './Banner';
 import Button from './Button';
@@ -27,5 +28,5 @@ export default function RefreshWarning({ isRetrying, onRetry }: RefreshWarningPr
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start' },
+  button: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

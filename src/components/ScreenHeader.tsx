@@ -38,6 +38,7 @@ export default function ScreenHeader({
     <View
       style={[
         styles.header,
+        Boolean(bottom) && styles.headerWithBottom,
         { paddingTop: insets.top + spacing.xs },
         !isTransparent && { backgroundColor: colors.header },
       ]}
@@ -70,6 +71,7 @@ export default function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { gap: 6, paddingHorizontal: spacing.md, paddingBottom: 6 },
+  headerWithBottom: { paddingBottom: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
   backButton: { marginLeft: -spacing.sm },
   title: { flex: 1, paddingLeft: 2, paddingRight: spacing.sm },

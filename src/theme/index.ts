@@ -105,7 +105,7 @@ export const gradients = {
   balance: ['#007C91', '#3F3BC4'],
   payButton: ['#00939F', '#006F83'],
   paymentComplete: ['#00806F', '#006F83', '#3F3BC4'],
-  sunset: ['#3B3F9F', '#8A5FB5', '#FFA07A'],
+  sunset: ['#3B3F9F', '#744AA5', '#FFA07A'],
   night: ['#2B3172', '#4A3FA8', '#1F2A56'],
 } as const;
 export type GradientName = keyof typeof gradients;

@@ -1,5 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import { getRefusalMessage } from '@contract/refusals';
+
 import { signUpMember, type Member } from '../../client/members';
 import { enableTwoStep, getLatestSmsCode } from '../../client/sms';
 import type { Scenarios } from '../phone';
@@ -74,6 +76,8 @@ export const scenarios: Scenarios = {
     await phone.tap('account.code.verify');
     await phone.tap('account.code.troubleTitle');
     await phone.capture('wrong');
+    await phone.scrollToEnd();
+    await phone.capture('help');
   },
   async deletion(phone) {
     const member = await createMember();
@@ -86,8 +90,41 @@ export const scenarios: Scenarios = {
     await phone.tap('account.deletion.continue');
     await phone.waitFor('account.deletion.confirmTitle');
     await phone.capture('confirm');
+    phone.fail('deleteAccount');
+    await phone.tap('account.deletion.confirm');
+    await phone.waitFor('common.tryAgainLater');
+    await phone.capture('failed');
+    phone.restore('deleteAccount');
     await phone.tap('account.deletion.confirm');
     await phone.waitFor('account.deletion.deleted');
     await phone.capture('done');
+  },
+  async 'enable-sms-errors'(phone) {
+    await phone.launch({ member: await createMember() });
+    await phone.navigate('SmsVerification');
+    await phone.tap('account.sms.sendCode');
+    await phone.capture('invalid-number');
+    await phone.fill('account.sms.phoneNumber', generatePhoneNumber());
+    phone.fail('smsStart');
+    await phone.tap('account.sms.sendCode');
+    await phone.waitFor('common.tryAgainLater');
+    await phone.capture('send-failed');
+    phone.restore('smsStart');
+    await phone.tap('account.sms.sendCode');
+    await phone.fill('account.code.label', '123456');
+    const reason = 'sms_code_void';
+    phone.refuse('smsVerify', { reason, message: getRefusalMessage(reason, phone.locale) });
+    await phone.tap('account.sms.enable');
+    await phone.capture('code-void');
+    phone.hang('smsStart');
+    await phone.tap('account.code.resend');
+    await phone.capture('sending');
+  },
+  async discard(phone, town) {
+    await phone.launch({ member: town.regular });
+    await phone.navigate('ChangePassword');
+    await phone.fill('account.password.new', 'a-new-password');
+    await phone.tap('common.back');
+    await phone.waitFor('common.discard.title');
   },
 };

@@ -43,4 +43,24 @@ export const scenarios: Scenarios = {
     await phone.tap('history.currencies.keys');
     await phone.capture('loading');
   },
+  async 'next-page'(phone, town) {
+    await phone.launch({ member: town.regular });
+    phone.rewrite('listHistory', (page) => {
+      phone.fail('listHistory');
+      return { ...page, rows: KEY_ROWS, nextCursor: 1 };
+    });
+    await phone.navigate('History', { currency: 'keys' });
+    await phone.scrollToEnd();
+    await phone.waitFor('common.tryAgainLater');
+    await phone.scrollToEnd();
+    await phone.capture('failed');
+    phone.hang('listHistory');
+    await phone.tap('common.loadMore');
+    await phone.capture('loading');
+  },
+  async 'keys-empty'(phone, town) {
+    await phone.launch({ member: town.regular });
+    phone.rewrite('listHistory', (page) => ({ ...page, rows: [], nextCursor: null }));
+    await phone.navigate('History', { currency: 'keys' });
+  },
 };

@@ -48,4 +48,14 @@ export const scenarios: Scenarios = {
     await phone.navigate('Receipt');
     await phone.waitFor('common.crash.title');
   },
+  async 'first-use'(phone, town) {
+    const wallet = { points: 0, keys: 0 };
+    phone.rewrite('getHome', (home) => ({ ...home, wallet, notices: [], unreadNoticeCount: 0 }));
+    await phone.launch({ member: town.member, device: { pedometerPermission: 'undetermined' } });
+    await phone.scrollToEnd();
+  },
+  async 'steps-denied'(phone, town) {
+    await phone.launch({ member: town.member, device: { pedometerPermission: 'blocked' } });
+    await phone.scrollToEnd();
+  },
 };
