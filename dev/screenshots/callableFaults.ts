@@ -1,6 +1,8 @@
 import type { Page, Route } from 'playwright-core';
 
 import type { CallableName, CallableResponse } from '@contract/callables';
+import type { Locale } from '@contract/primitives';
+import { getRefusalMessage, type RefusalReason, type RefusalValues } from '@contract/refusals';
 
 import { FUNCTIONS_PORT } from '../emulatorConfig';
 
@@ -11,7 +13,7 @@ export type CallableFaults = {
   /** A network error. The server never sees the request. */
   fail(name: CallableName): void;
   /** A 4xx with this refusal. */
-  refuse(name: CallableName, details: { reason: string; message: string }): void;
+  refuse(name: CallableName, reason: RefusalReason, values?: RefusalValues): void;
   /** Answers in place of the server. */
   respond<Name extends CallableName>(name: Name, response: CallableResponse<Name>): void;
   /** Changes the server's answer. */
@@ -28,6 +30,7 @@ const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 
 export async function interceptCallables(
   page: Page,
+  locale: Locale,
 ): Promise<{ faults: CallableFaults; isIdle(): boolean }> {
   const handlers = new Map<string, (route: Route) => Promise<void>>();
   const hungRoutes: Route[] = [];
@@ -50,9 +53,10 @@ export async function interceptCallables(
   const faults: CallableFaults = {
     hang: (name) => handlers.set(name, async (route) => void hungRoutes.push(route)),
     fail: (name) => handlers.set(name, (route) => route.abort()),
-    refuse: (name, details) =>
+    refuse: (name, reason, values) =>
       handlers.set(name, (route) => {
-        const error = { status: 'FAILED_PRECONDITION', message: details.reason, details };
+        const details = { reason, message: getRefusalMessage(reason, locale, values) };
+        const error = { status: 'FAILED_PRECONDITION', message: reason, details };
         return route.fulfill({ status: 400, headers: CORS_HEADERS, json: { error } });
       }),
     respond: (name, result) =>

@@ -56,7 +56,7 @@ type PhoneOptions = {
 
 export async function createPhone(page: Page, options: PhoneOptions): Promise<Phone> {
   const { appUrl, locale, textScale, onCapture } = options;
-  const { faults, isIdle } = await interceptCallables(page);
+  const { faults, isIdle } = await interceptCallables(page, locale);
   const i18n = new I18n({ ja, en }, { locale, missingBehavior: 'error' });
   const t: Phone['t'] = (key, values) => i18n.t(key, values);
 

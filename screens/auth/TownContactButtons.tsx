@@ -42,5 +42,5 @@ export default function TownContactButtons(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  contact: { gap: spacing.sm, marginTop: spacing.xs },
+  contact: { gap: spacing.sm },
 });

@@ -15,6 +15,8 @@ import { formatDigitGroups } from '@/utils/formatNumber';
 type ProfileCardProps = { onPress: () => void };
 
 /** Leads to the profile even while the member's details are not loaded. */
+const NO_BREAK_SPACE = '\u00A0';
+
 export default function ProfileCard({ onPress }: ProfileCardProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
@@ -39,7 +41,9 @@ export default function ProfileCard({ onPress }: ProfileCardProps): ReactElement
                 {member.email}
               </AppText>
               <AppText variant="secondary" color="white" isTabular>
-                {t('menu.memberNumber', { number: formatDigitGroups(member.memberNumber) })}
+                {t('menu.memberNumber', {
+                  number: formatDigitGroups(member.memberNumber).replaceAll(' ', NO_BREAK_SPACE),
+                })}
               </AppText>
             </>
           )}

@@ -7,7 +7,7 @@ import Chip from '@/components/Chip';
 import Divider from '@/components/Divider';
 import PointsAmount from '@/components/PointsAmount';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useTranslation } from '@/hooks/useTranslation';
 import { sizes, spacing } from '@/theme';
 import { formatNumber, formatPoints } from '@/utils/formatNumber';
@@ -21,7 +21,7 @@ export default function AmountCard({
   onUseAll,
 }: AmountCardProps): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
+  const isShortScreen = useIsShortScreen();
   const isEmpty = amount === 0;
   // A screen reader's focus stays on the keypad, so each new amount is announced.
   useAnnouncement(error ?? (isEmpty ? undefined : formatPoints(amount)));
@@ -32,11 +32,11 @@ export default function AmountCard({
     : t('pay.amount.yenValue', { yen: formatNumber(amount) });
 
   return (
-    <Card style={[styles.card, isCompact && styles.compactCard]}>
+    <Card style={[styles.card, isShortScreen && styles.compactCard]}>
       <View testID="amount" style={styles.amount}>
         <PointsAmount
           points={amount}
-          size={isCompact ? 'large' : 'huge'}
+          size={isShortScreen ? 'large' : 'huge'}
           color={error ? 'danger' : validColor}
           align="center"
         />
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import SpringPressable from '@/components/SpringPressable';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radii, sizes, spacing } from '@/theme';
@@ -23,9 +23,9 @@ type KeypadProps = { onPress: (key: KeypadKey) => void };
 export default function Keypad({ onPress }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
-  const gap = isCompact ? spacing.xs : spacing.sm;
-  const height = isCompact ? sizes.touchTarget : sizes.button;
+  const isShortScreen = useIsShortScreen();
+  const gap = isShortScreen ? spacing.xs : spacing.sm;
+  const height = isShortScreen ? sizes.touchTarget : sizes.button;
 
   return (
     <View style={{ gap }}>

@@ -36,7 +36,11 @@ export default function ScanScreen(): ReactElement {
     return (
       <Screen title={t('pay.scan.title')}>
         {permission === 'blocked' ? (
-          <PermissionDeniedState {...texts} message={t('pay.scan.blockedMessage')}>
+          <PermissionDeniedState
+            {...texts}
+            title={t('pay.scan.blockedTitle')}
+            message={t('pay.scan.blockedMessage')}
+          >
             {enterCodeButton}
           </PermissionDeniedState>
         ) : (

@@ -78,7 +78,11 @@ export default function Scanner({
       <Viewfinder />
       <View style={[styles.controls, scrimStyle, { paddingBottom: bottomInset }]}>
         {hasNonShopCode ? (
-          <Banner tone="danger" message={getRefusalMessage('not_member_shop', locale)} />
+          <Banner
+            maxFontSizeMultiplier={1.3}
+            tone="danger"
+            message={getRefusalMessage('not_member_shop', locale)}
+          />
         ) : (
           <AppText variant="bodyBold" color="white" align="center" maxFontSizeMultiplier={1.5}>
             {t('pay.scan.instruction')}

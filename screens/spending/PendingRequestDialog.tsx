@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import AppText from '@/components/AppText';
 import Banner from '@/components/Banner';
 import Button from '@/components/Button';
 import Dialog from '@/components/Dialog';
@@ -55,7 +56,7 @@ export default function PendingRequestDialog(): ReactElement | null {
   const actions = (
     <>
       <Button
-        label={t('common.retry')}
+        label={t('pay.pending.retry')}
         icon="refresh"
         isBusy={isResolving}
         onPress={resolveRequest}
@@ -65,18 +66,13 @@ export default function PendingRequestDialog(): ReactElement | null {
   );
 
   return (
-    <Dialog
-      isVisible
-      title={t('pay.pending.title')}
-      message={t('common.tryAgainLater')}
-      actions={actions}
-      onDismiss={handleDismiss}
-    >
+    <Dialog isVisible title={t('pay.pending.title')} actions={actions} onDismiss={handleDismiss}>
       <Banner
         isAnnounced
         tone="warning"
         message={t(`pay.pending.warnings.${pendingRequest.name}`)}
       />
+      <AppText align="center">{t('common.tryAgainLater')}</AppText>
     </Dialog>
   );
 }

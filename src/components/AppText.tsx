@@ -12,7 +12,7 @@ type AppTextProps = TextProps & {
   isTabular?: boolean;
 };
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export default function AppText({
   variant = 'body',

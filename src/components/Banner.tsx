@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing, tones, type Tone } from '@/theme';
 
-import AppText from './AppText';
+import AppText, { MAX_FONT_SCALE } from './AppText';
 import Icon, { type IconName } from './Icon';
 
 type BannerProps = {
@@ -15,6 +15,7 @@ type BannerProps = {
   icon?: IconName;
   /** Announces the text to screen readers. A `danger` banner does so by default. */
   isAnnounced?: boolean;
+  maxFontSizeMultiplier?: number;
   /** Actions below the message. */
   children?: ReactNode;
 };
@@ -33,6 +34,7 @@ export default function Banner({
   tone = 'primary',
   icon = TONE_ICONS[tone],
   isAnnounced = tone === 'danger',
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   children,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
@@ -48,8 +50,8 @@ export default function Banner({
             {title}
           </AppText>
         )}
-        <AppText>{message}</AppText>
-        {children}
+        <AppText maxFontSizeMultiplier={maxFontSizeMultiplier}>{message}</AppText>
+        {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
     </View>
   );
@@ -58,4 +60,5 @@ export default function Banner({
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 10, padding: spacing.md, borderRadius: radii.field },
   content: { flex: 1, gap: spacing.xs },
+  actions: { gap: spacing.sm, marginTop: spacing.xs },
 });

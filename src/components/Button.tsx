@@ -77,7 +77,7 @@ export default function Button({
         variant={size === 'large' && variant !== 'text' ? 'heading' : 'bodyBold'}
         color={palette.label}
         align="center"
-        maxFontSizeMultiplier={1.75}
+        maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label}

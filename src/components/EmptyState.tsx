@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { radii, spacing } from '@/theme';
 
 import AppText from './AppText';
@@ -28,16 +30,20 @@ export default function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
   useAnnouncement(isAnnounced ? title : undefined);
 
   return (
     <View style={styles.state}>
-      <ArtworkTile
-        name={artwork}
-        size={Math.min(height * 0.15, MAX_ARTWORK_SIZE)}
-        style={styles.artwork}
-      />
-      <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={1.7}>
+      {!(isLargeText && isShortScreen) && (
+        <ArtworkTile
+          name={artwork}
+          size={Math.min(height * 0.15, MAX_ARTWORK_SIZE)}
+          style={styles.artwork}
+        />
+      )}
+      <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
         {title}
       </AppText>
       {message !== undefined && (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/hooks/useTranslation';
-import { spacing } from '@/theme';
 
 import Banner from './Banner';
 import Button from './Button';
@@ -28,5 +27,5 @@ export default function RefreshWarning({ isRetrying, onRetry }: RefreshWarningPr
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  button: { alignSelf: 'flex-start' },
 });

@@ -14,7 +14,7 @@ type ToastCardProps = { toast: ToastMessage; onClose: () => void };
 const APPEARANCES: Record<ToastType, { icon: IconName; color: ColorName }> = {
   success: { icon: 'checkmark-circle', color: 'success' },
   error: { icon: 'alert-circle', color: 'danger' },
-  info: { icon: 'notifications', color: 'primary' },
+  info: { icon: 'information-circle', color: 'primary' },
 };
 
 export default function ToastCard({ toast, onClose }: ToastCardProps): ReactElement {

@@ -1,7 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { getRefusalMessage } from '@contract/refusals';
-
 import { signUpMember, type Member } from '../../client/members';
 import { enableTwoStep, getLatestSmsCode } from '../../client/sms';
 import type { Scenarios } from '../phone';
@@ -112,8 +110,7 @@ export const scenarios: Scenarios = {
     phone.restore('smsStart');
     await phone.tap('account.sms.sendCode');
     await phone.fill('account.code.label', '123456');
-    const reason = 'sms_code_void';
-    phone.refuse('smsVerify', { reason, message: getRefusalMessage(reason, phone.locale) });
+    phone.refuse('smsVerify', 'sms_code_void');
     await phone.tap('account.sms.enable');
     await phone.capture('code-void');
     phone.hang('smsStart');

@@ -1,4 +1,4 @@
-import { getRefusalMessage, type RefusalReason } from '@contract/refusals';
+import type { RefusalReason } from '@contract/refusals';
 
 import type { DemoTown } from '../../demoTown/demoTown';
 import logins from '../../logins.json';
@@ -10,7 +10,7 @@ async function fillLogin(phone: Phone, password: string): Promise<void> {
 }
 
 async function launchRefused(phone: Phone, town: DemoTown, reason: RefusalReason): Promise<void> {
-  phone.refuse('getHome', { reason, message: getRefusalMessage(reason, phone.locale) });
+  phone.refuse('getHome', reason);
   await phone.launch({ member: town.member });
   await phone.waitFor('auth.signIn.submit');
 }

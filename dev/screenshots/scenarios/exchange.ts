@@ -1,5 +1,4 @@
 import { formatPoints } from '@/utils/formatNumber';
-import { getRefusalMessage } from '@contract/refusals';
 
 import { callFunction } from '../../client/callables';
 import type { Scenarios } from '../phone';
@@ -32,8 +31,7 @@ export const scenarios: Scenarios = {
     await phone.capture('item');
     await phone.tap('exchange.order.submit');
     await phone.capture('confirm');
-    const message = getRefusalMessage('price_changed', phone.locale, { pricePoints: 450 });
-    phone.refuse('createExchange', { reason: 'price_changed', message });
+    phone.refuse('createExchange', 'price_changed', { pricePoints: 450 });
     await phone.tap('exchange.order.confirm', { points: formatPoints(400) });
     await phone.capture('price-changed');
     await phone.tap('common.close');

@@ -28,6 +28,8 @@ export const scenarios: Scenarios = {
     phone.rewrite('listHistory', (page) => ({ ...page, rows: KEY_ROWS }));
     await phone.tap('history.currencies.keys');
     await phone.capture('keys');
+    await phone.tap('history.types.health');
+    await phone.capture('key-receipt');
   },
   async states(phone, town) {
     await phone.launch({ member: town.regular });

@@ -127,7 +127,24 @@ export const scenarios: Scenarios = {
     await submitPayment(phone, town);
     await phone.capture('unknown');
     phone.restore('resolvePendingRequest');
-    await phone.tap('common.retry');
+    await phone.tap('pay.pending.retry');
     await phone.capture('cancelled');
+  },
+  async 'pending-busy'(phone, town) {
+    phone.fail('createPayment');
+    phone.fail('resolvePendingRequest');
+    await submitPayment(phone, town);
+    await phone.waitFor('pay.pending.title');
+    phone.hang('resolvePendingRequest');
+    await phone.tap('pay.pending.retry');
+  },
+  'amount-zero-balance': (phone, town) => openAmountForm(phone, town, SHOP.name, 0),
+  async 'amount-above-limit'(phone, town) {
+    await openAmountForm(phone, town, SHOP.name, 200_000);
+    await enterAmount(phone, 123_456);
+  },
+  async 'payment-refused'(phone, town) {
+    phone.refuse('createPayment', 'insufficient_points');
+    await submitPayment(phone, town);
   },
 };

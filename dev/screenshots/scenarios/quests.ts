@@ -1,25 +1,5 @@
-import type { CallableResponse } from '@contract/callables';
-
-import type { DemoTown } from '../../demoTown/demoTown';
-import { getDemoCoordinates } from '../../demoTown/townSettings';
-import type { DeviceState } from '../../standIns/device';
-import type { Phone, Scenarios } from '../phone';
-
-const NEAR_CLOCK_TOWER = { ...getDemoCoordinates(30, 65), accuracyM: 12 };
-const CLOCK_TOWER = { name: '中央公園 時計台' };
-const SHRINE = { name: '八幡神社' };
-const WALLET = { points: 0, keys: 6 };
-
-async function openQuests(
-  phone: Phone,
-  town: DemoTown,
-  device: Partial<DeviceState> = {},
-  changes: Partial<CallableResponse<'getQuests'>> = {},
-): Promise<void> {
-  phone.rewrite('getQuests', (quests) => ({ ...quests, ...changes }));
-  await phone.launch({ member: town.regular, device: { position: NEAR_CLOCK_TOWER, ...device } });
-  await phone.navigate('Quests');
-}
+import { openQuests } from '../openQuests';
+import type { Scenarios } from '../phone';
 
 export const scenarios: Scenarios = {
   async quests(phone, town) {
@@ -65,6 +45,7 @@ export const scenarios: Scenarios = {
       locationPermission: 'undetermined',
     } as const;
     await openQuests(phone, town, device, { advertKeyCounts: { video: 0, health: 0 } });
+    await phone.tap('quests.health.permissionPrompt');
   },
 
   async denied(phone, town) {
@@ -72,52 +53,25 @@ export const scenarios: Scenarios = {
       pedometerPermission: 'blocked',
       locationPermission: 'blocked',
     });
+    await phone.tap('quests.health.deniedMessage');
     await phone.capture('list');
     await phone.tap('quests.town.map');
     await phone.capture('map');
   },
 
-  async checkIn(phone, town) {
-    await openQuests(phone, town);
-    await phone.tap('quests.town.checkInAt', SHRINE);
-    await phone.capture('tooFar');
-    await phone.setDevice({ position: { ...NEAR_CLOCK_TOWER, accuracyM: 400 } });
-    await phone.tap('common.retry');
-    await phone.capture('poorAccuracy');
-    await phone.setDevice({ position: 'disabled' });
-    await phone.tap('common.retry');
-    await phone.capture('disabled');
-    await phone.tap('common.close');
-    await phone.setDevice({ position: NEAR_CLOCK_TOWER });
-    phone.respond('createCheckIn', { wallet: WALLET });
-    await phone.tap('quests.town.checkInAt', CLOCK_TOWER);
-    await phone.waitFor('quests.reward.title');
-    await phone.capture('completed');
+  async stepSyncFailed(phone, town) {
+    phone.fail('reportSteps');
+    await openQuests(phone, town, { stepCount: 8000 });
+    await phone.tap('quests.health.syncFailed');
   },
 
-  async advert(phone, town) {
-    phone.fail('claimAdvertKey');
-    await openQuests(phone, town);
-    await phone.tap('quests.video.ready');
-    await phone.waitFor('quests.advert.remaining', { count: 6 });
-    await phone.capture('playing');
-    await phone.waitFor('quests.advert.claimFailed');
-    await phone.capture('claimFailed');
-    phone.respond('claimAdvertKey', { wallet: WALLET });
-    await phone.tap('common.retry');
-    await phone.waitFor('quests.reward.title');
-    await phone.capture('reward');
+  async stepsDenied(phone, town) {
+    await openQuests(phone, town, { pedometerPermission: 'denied' });
+    await phone.tap('quests.health.deniedMessage');
   },
 
-  async advertInterrupted(phone, town) {
-    await openQuests(phone, town);
-    await phone.tap('quests.video.ready');
-    await phone.waitFor('quests.advert.mute');
-    await phone.tap('common.close');
-    await phone.capture('leave');
-    await phone.setDevice({ isOnline: false });
-    await phone.waitFor('common.offline.title');
-    await phone.setDevice({ isOnline: true });
-    await phone.capture('offline');
+  async emptyMap(phone, town) {
+    await openQuests(phone, town, {}, { spots: [] });
+    await phone.navigate('SpotMap');
   },
 };

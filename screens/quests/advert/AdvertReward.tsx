@@ -32,7 +32,13 @@ export default function AdvertReward({ keyCount }: AdvertRewardProps): ReactElem
   return (
     <Screen gradient="night" footer={footer} contentStyle={styles.content}>
       <KeyReward size={164} />
-      <AppText role="heading" variant="headline" color="white" align="center">
+      <AppText
+        role="heading"
+        variant="headline"
+        color="white"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
         {t('quests.reward.title')}
       </AppText>
       <AppText color="white" align="center">

@@ -104,7 +104,7 @@ export default function SpotMap({ quests }: SpotMapProps): ReactElement {
           icon="locate"
           color="primary"
           accessibilityLabel={t('quests.location.showCurrent')}
-          style={[styles.locateButton, { backgroundColor: colors.card }]}
+          style={[styles.locateButton, { backgroundColor: colors.raised }]}
           onPress={handleLocate}
         />
       </View>
