@@ -37,6 +37,7 @@ export type Phone = CallableFaults & {
   scrollToEnd(): Promise<void>;
   /** Takes a keyboard's height away from the app, as its keyboard avoidance does on a phone. */
   showKeyboard(): Promise<void>;
+  hideKeyboard(): Promise<void>;
   setDevice(changes: Partial<DeviceState>): Promise<void>;
   scanCode(content: string): Promise<void>;
   emitPush(message: PushMessage): Promise<void>;
@@ -114,6 +115,7 @@ export async function createPhone(page: Page, options: PhoneOptions): Promise<Ph
       });
     },
     showKeyboard: () => page.evaluate(() => document.body.classList.add('keyboard-open')),
+    hideKeyboard: () => page.evaluate(() => document.body.classList.remove('keyboard-open')),
     setDevice: (changes) =>
       page.evaluate((state) => window.previewPhone.device.store.setState(state), changes),
     async scanCode(content) {

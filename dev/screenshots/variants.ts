@@ -21,11 +21,12 @@ function createVariant(
   return { name, locale, colorScheme, viewport: VIEWPORTS[width], textScale };
 }
 
+// A scenario runs in the small viewport, so that a list scrolled to its end is at its end in both.
 export const VARIANTS: Variant[] = (['ja', 'en'] as const).flatMap((locale) => [
-  createVariant(locale, 'light', 390),
-  createVariant(locale, 'dark', 390),
   createVariant(locale, 'light', 320),
   createVariant(locale, 'dark', 320),
+  createVariant(locale, 'dark', 390),
+  createVariant(locale, 'light', 390),
   createVariant(locale, 'light', 390, 2),
   createVariant(locale, 'light', 320, 2),
 ]);

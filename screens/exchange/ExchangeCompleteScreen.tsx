@@ -6,6 +6,7 @@ import Button from '@/components/Button';
 import CelebrationArtwork from '@/components/CelebrationArtwork';
 import Screen from '@/components/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
@@ -19,13 +20,17 @@ export default function ExchangeCompleteScreen({
   route,
 }: RootScreenProps<'ExchangeComplete'>): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { order } = route.params;
   const scope = getTranslationScope(order.kind);
   const title = t(`${scope}.completeTitle`);
   useAnnouncement(title);
 
   return (
-    <Screen footer={<Button label={t('common.done')} onPress={navigation.popToTop} />}>
+    <Screen
+      statusBarColor={colors.background}
+      footer={<Button label={t('common.done')} onPress={navigation.popToTop} />}
+    >
       <View style={styles.hero}>
         <CelebrationArtwork name={order.kind === 'support' ? 'heart' : 'gift'} />
         <AppText role="heading" variant="headline" align="center" maxFontSizeMultiplier={1.35}>

@@ -38,10 +38,10 @@ export default function ExchangeConfirmDialog({
     >
       <Banner tone="warning" message={t('exchange.noReturn')} />
       <View>
-        <PointsAmount points={item.pricePoints} color="primary" align="center" />
         <AppText variant="heading" align="center">
           {item.name}
         </AppText>
+        <PointsAmount points={item.pricePoints} color="primary" align="center" />
       </View>
       <DetailRow
         label={t('exchange.balanceAfter')}

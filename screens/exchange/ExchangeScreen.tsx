@@ -63,6 +63,7 @@ export default function ExchangeScreen({ navigation }: RootScreenProps<'Exchange
         ))}
       </ChipRow>
       <QueryList
+        isBelowChips
         // A new selection starts at the top of its list.
         key={kind}
         query={query}

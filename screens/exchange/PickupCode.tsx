@@ -22,7 +22,7 @@ export default function PickupCode({ code }: PickupCodeProps): ReactElement {
       accessible
       style={[styles.ticket, { backgroundColor: colors.keyPill, borderColor: colors.amber }]}
     >
-      <AppText variant="bodyBold" color="keyPillText" align="center">
+      <AppText variant="bodyBold" color="keyPillText" align="center" maxFontSizeMultiplier={1.25}>
         {t('exchange.orders.pickupCode')}
       </AppText>
       <AppText

@@ -78,6 +78,7 @@ export default function HistoryScreen({
         ))}
       </ChipRow>
       <QueryList
+        isBelowChips
         // A new selection starts at the top of its list.
         key={`${currency}/${filter}`}
         testID="history-list"

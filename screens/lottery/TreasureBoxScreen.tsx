@@ -91,6 +91,7 @@ export default function TreasureBoxScreen({ route }: RootScreenProps<'TreasureBo
       {step.name === 'notOpened' && (
         <NotSpentDialog
           title={t('lottery.notOpened')}
+          message={t('lottery.keyNotUsed')}
           reason={step.reason}
           onClose={opening.resetStep}
         />

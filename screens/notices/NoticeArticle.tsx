@@ -8,6 +8,7 @@ import Card from '@/components/Card';
 import Divider from '@/components/Divider';
 import ListRow from '@/components/ListRow';
 import ListSection from '@/components/ListSection';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
 import { formatDate } from '@/utils/formatDate';
@@ -22,6 +23,7 @@ type NoticeArticleProps = { notice: Notice };
 export default function NoticeArticle({ notice }: NoticeArticleProps): ReactElement {
   const { t, locale } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { event, imageUrl, shopId, shopName } = notice;
 
   return (
@@ -45,7 +47,7 @@ export default function NoticeArticle({ notice }: NoticeArticleProps): ReactElem
       {event && (
         <ListSection>
           <ListRow
-            icon={<ArtworkTile name="coin" size={44} />}
+            icon={isLargeText ? undefined : <ArtworkTile name="coin" size={44} />}
             title={t('notices.event.showMemberCard')}
             subtitle={t('notices.event.howToEarn')}
             onPress={() => navigation.navigate('MemberCard')}
@@ -55,7 +57,7 @@ export default function NoticeArticle({ notice }: NoticeArticleProps): ReactElem
       {shopId !== null && shopName !== null && (
         <ListSection>
           <ListRow
-            icon={<ArtworkTile name="shop" size={44} />}
+            icon={isLargeText ? undefined : <ArtworkTile name="shop" size={44} />}
             title={shopName}
             subtitle={t('notices.openShop')}
             onPress={() => navigation.navigate('ShopDetail', { shopId }, { pop: true })}

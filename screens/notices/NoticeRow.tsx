@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Divider from '@/components/Divider';
+import Icon from '@/components/Icon';
 import SpringPressable from '@/components/SpringPressable';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -37,11 +38,17 @@ export default function NoticeRow({
       <SpringPressable isWide aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
         <View style={styles.line}>
           {!isSenderHidden && <SenderTag senderType={notice.senderType} />}
-          <View style={styles.fill}>{!isLargeText && title}</View>
-          <AppText variant="secondary" color="textSecondary" isTabular>
+          {!isLargeText && <View style={styles.fill}>{title}</View>}
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            isTabular
+            style={isLargeText && styles.fill}
+          >
             {formatDate(notice.publishedAt, 'monthDay', locale)}
           </AppText>
           <UnreadDot isRead={notice.isRead} />
+          {isSenderHidden && <Icon name="chevron-forward" color="textSecondary" />}
         </View>
         {isLargeText && title}
       </SpringPressable>

@@ -43,7 +43,6 @@ export default function NoticesScreen(): ReactElement {
     >
       <Button
         label={t('notices.empty.action')}
-        variant="outline"
         onPress={() => navigation.navigate('Tabs', { screen: 'Shops' })}
       />
     </EmptyState>
@@ -67,6 +66,7 @@ export default function NoticesScreen(): ReactElement {
         ))}
       </ChipRow>
       <QueryList
+        isBelowChips
         // A new selection starts at the top of its list.
         key={senderType}
         testID="notice-list"

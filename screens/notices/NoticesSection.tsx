@@ -16,7 +16,7 @@ export default function NoticesSection({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>
         {action}
@@ -36,4 +36,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
   },
+  title: { paddingVertical: spacing.sm },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { shadows, spacing } from '@/theme';
 import type { Shop } from '@contract/shops';
@@ -15,6 +16,7 @@ export default function SelectedShops({ shops }: SelectedShopsProps): ReactEleme
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const paddingBottom = useBottomInset();
+  const isLargeText = useIsLargeText();
   // With several shops, the edge of the next card shows.
   const cardWidth = width - spacing.md * 2 - (shops.length > 1 ? spacing.xxl : 0);
 
@@ -27,6 +29,7 @@ export default function SelectedShops({ shops }: SelectedShopsProps): ReactEleme
       renderItem={({ item }) => (
         <ShopCard
           shop={item}
+          isNameOnly={isLargeText}
           style={[styles.card, { width: cardWidth, borderColor: colors.primary }]}
         />
       )}

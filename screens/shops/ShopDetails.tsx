@@ -6,6 +6,7 @@ import Card from '@/components/Card';
 import Divider from '@/components/Divider';
 import Tag from '@/components/Tag';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radii, spacing } from '@/theme';
@@ -21,6 +22,7 @@ type ShopDetailsProps = { shop: Shop };
 export default function ShopDetails({ shop }: ShopDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
+  const isLargeText = useIsLargeText();
   const { MapView } = useServices().map;
   const marker = {
     id: shop.id,
@@ -33,7 +35,7 @@ export default function ShopDetails({ shop }: ShopDetailsProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <GenreTile genre={shop.genre} size={64} />
+        {!isLargeText && <GenreTile genre={shop.genre} size={64} />}
         <View style={styles.summaryTexts}>
           <AppText role="heading" variant="title">
             {shop.name}

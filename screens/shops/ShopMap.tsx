@@ -93,5 +93,5 @@ export default function ShopMap({ shops }: ShopMapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, marginTop: spacing.sm },
+  map: { flex: 1, marginTop: spacing.xs },
 });

@@ -68,7 +68,14 @@ export default function ShopsScreen(): ReactElement {
       />
     </EmptyState>
   ) : (
-    <EmptyState artwork="shop" title={t('shops.empty.title')} message={t('shops.empty.message')} />
+    <EmptyState artwork="shop" title={t('shops.empty.title')} message={t('shops.empty.message')}>
+      <Button
+        label={t('common.refresh')}
+        icon="refresh"
+        isBusy={query.isFetching}
+        onPress={query.refetch}
+      />
+    </EmptyState>
   );
 
   return (
@@ -91,6 +98,7 @@ export default function ShopsScreen(): ReactElement {
           // A new filter starts at the top of its list.
           key={JSON.stringify(appliedFilter)}
           query={query}
+          isBelowChips={hasShops}
           items={shops}
           emptyState={emptyState}
           keyExtractor={(shop) => shop.id}
@@ -102,5 +110,5 @@ export default function ShopsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  count: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  count: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

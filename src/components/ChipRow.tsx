@@ -22,5 +22,10 @@ export default function ChipRow({ children }: ChipRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: 10 },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: 10,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -44,7 +44,7 @@ export default function DialogCard({
         role="dialog"
         testID="dialog"
         onAccessibilityEscape={onDismiss}
-        style={[styles.card, margins, { backgroundColor: colors.card }]}
+        style={[styles.card, margins, { backgroundColor: colors.card, borderColor: colors.raised }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {artwork && !isLargeText && (
@@ -64,8 +64,13 @@ export default function DialogCard({
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
-  card: { flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: radii.card },
-  content: { gap: spacing.md, padding: 20 },
+  card: { flexShrink: 1, width: '100%', maxWidth: 400, borderWidth: 1, borderRadius: radii.card },
+  content: { gap: spacing.md, padding: 20, paddingBottom: spacing.md },
   artwork: { alignSelf: 'center' },
-  actions: { gap: spacing.xs, paddingHorizontal: 20, paddingBottom: spacing.lg },
+  actions: {
+    gap: spacing.xs,
+    paddingHorizontal: 20,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
 });

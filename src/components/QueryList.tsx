@@ -30,6 +30,8 @@ type QueryListProps<Item> = Pick<FlashListProps<Item>, 'renderItem' | 'keyExtrac
   header?: ReactElement;
   /** False for items that join into one card. */
   hasItemGap?: boolean;
+  /** A `ChipRow` has a bottom padding of its own, which stays while the list scrolls. */
+  isBelowChips?: boolean;
 };
 
 function ItemGap(): ReactElement {
@@ -43,13 +45,18 @@ export default function QueryList<Item>({
   emptyState,
   header,
   hasItemGap = true,
+  isBelowChips = false,
   ...listProps
 }: QueryListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(query.refetch);
-  const contentStyle = { padding: spacing.md, paddingBottom: useBottomInset() };
+  const contentStyle = {
+    paddingHorizontal: spacing.md,
+    paddingTop: isBelowChips ? spacing.xs : spacing.md,
+    paddingBottom: useBottomInset(),
+  };
 
   if (items.length === 0) {
     return (
@@ -113,7 +120,7 @@ export default function QueryList<Item>({
 const styles = StyleSheet.create({
   stateContent: { flexGrow: 1, gap: spacing.md },
   header: { gap: spacing.md },
-  headerMargin: { paddingBottom: spacing.sm },
+  headerMargin: { paddingBottom: spacing.md },
   itemGap: { height: spacing.md },
   footer: { gap: spacing.md, paddingTop: spacing.lg },
 });

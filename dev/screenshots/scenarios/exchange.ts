@@ -52,6 +52,8 @@ export const scenarios: Scenarios = {
       if (order.status === 'handed_over') continue;
       await phone.navigate('ExchangeComplete', { order });
       await phone.capture(`complete-${order.kind}`);
+      await phone.scrollToEnd();
+      await phone.capture(`complete-${order.kind}-end`);
       await phone.tap('common.done');
     }
   },
@@ -65,5 +67,36 @@ export const scenarios: Scenarios = {
     phone.fail('listOrders');
     await phone.navigate('Orders');
     await phone.capture('error');
+  },
+  async loading(phone, town) {
+    phone.hang('listExchangeItems');
+    await phone.launch({ member: town.member });
+    await phone.navigate('Exchange');
+  },
+  async error(phone, town) {
+    phone.fail('listExchangeItems');
+    await phone.launch({ member: town.member });
+    await phone.navigate('Exchange');
+  },
+  async noImages(phone, town) {
+    phone.rewrite('listExchangeItems', (response) => ({
+      ...response,
+      items: response.items
+        .filter(({ kind }) => kind !== 'goods')
+        .map((item) => ({ ...item, imageUrl: null })),
+    }));
+    await phone.launch({ member: town.member });
+    await phone.navigate('Exchange');
+    await phone.capture('list');
+    await phone.tap('exchange.kinds.goods');
+    await phone.capture('no-match');
+  },
+  async busy(phone, town) {
+    await phone.launch({ member: town.member });
+    await phone.navigate('Exchange');
+    await phone.tapText('まちかぎトートバッグ');
+    await phone.tap('exchange.order.submit');
+    phone.hang('createExchange');
+    await phone.tap('exchange.order.confirm', { points: formatPoints(400) });
   },
 };

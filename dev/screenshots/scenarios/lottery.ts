@@ -59,4 +59,8 @@ export const scenarios: Scenarios = {
     phone.fail('getTreasureBox');
     await openScreen(phone, town.regular);
   },
+  async loading(phone, town) {
+    phone.hang('getTreasureBox');
+    await openScreen(phone, town.regular);
+  },
 };

@@ -66,4 +66,26 @@ export const scenarios: Scenarios = {
     await phone.launch({ member: town.member });
     await phone.navigate('NotificationSettings');
   },
+  async loading(phone, town) {
+    phone.hang('listNotices');
+    await openNotices(phone, { member: town.member });
+  },
+  async noMatch(phone, town) {
+    phone.respond('listNotices', { notices: [], nextCursor: null, unreadNoticeCount: 0 });
+    await openNotices(phone, { member: town.member });
+    await phone.tap('notices.filters.town');
+  },
+  async imageError(phone, town) {
+    phone.rewrite('openNotice', (response) => ({
+      ...response,
+      notice: { ...response.notice, imageUrl: 'data:image/png;base64,AA==' },
+    }));
+    await openNotices(phone, { member: town.regular });
+    await phone.tapText('いちご大福はじめました');
+  },
+  async settingsError(phone, town) {
+    phone.fail('getNotificationSettings');
+    await phone.launch({ member: town.member });
+    await phone.navigate('NotificationSettings');
+  },
 };

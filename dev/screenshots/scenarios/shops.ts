@@ -64,4 +64,21 @@ export const scenarios: Scenarios = {
     phone.fail('listShops');
     await openShops(phone, town);
   },
+  async keyboard(phone, town) {
+    await openShops(phone, town);
+    await phone.fill('shops.keyword', 'さくら');
+    await phone.showKeyboard();
+  },
+  async notices(phone, town) {
+    phone.fail('listNotices');
+    await openShops(phone, town);
+    await phone.fill('shops.keyword', 'さくら');
+    await phone.tapText('和菓子 さくら堂');
+    await phone.scrollToEnd();
+    await phone.capture('error');
+    phone.respond('listNotices', { notices: [], nextCursor: null, unreadNoticeCount: 0 });
+    await phone.tap('common.retry');
+    await phone.scrollToEnd();
+    await phone.capture('empty');
+  },
 };

@@ -30,6 +30,14 @@ export const scenarios: Scenarios = {
     await phone.tapText('休めるベンチ');
     await phone.tapText('朝市');
     await phone.page.locator('textarea').fill('雨の日にも歩きやすいと助かります。');
+    await phone.showKeyboard();
+    await phone.scrollToEnd();
+    await phone.capture('keyboard');
+    await phone.hideKeyboard();
+    phone.hang('submitSurvey');
+    await phone.tap('surveys.submit');
+    await phone.capture('busy');
+    await phone.abortHungRequests();
     phone.fail('submitSurvey');
     await phone.tap('surveys.submit');
     await phone.scrollToEnd();
@@ -38,5 +46,23 @@ export const scenarios: Scenarios = {
     phone.respond('submitSurvey', { rewardPoints: 10, wallet: { points: 510, keys: 0 } });
     await phone.tap('surveys.submit');
     await phone.capture('answered');
+  },
+  async error(phone, town) {
+    phone.fail('listSurveys');
+    await phone.launch({ member: town.regular });
+    await phone.navigate('Surveys');
+  },
+  async unrewarded(phone, town) {
+    phone.rewrite('getSurvey', (response) => ({
+      ...response,
+      survey: {
+        ...response.survey,
+        rewardPoints: 0,
+        answers: response.survey.questions.map(() => ({ optionIndexes: [], text: '' })),
+      },
+    }));
+    await phone.launch({ member: town.regular });
+    await phone.navigate('Surveys');
+    await phone.tapText('まちのお買い物について');
   },
 };
