@@ -65,4 +65,12 @@ export const scenarios: Scenarios = {
     await phone.tap('common.retry');
     await phone.capture('expired');
   },
+
+  async pausedBySystem(phone, town) {
+    await openQuests(phone, town);
+    await phone.tap('quests.video.ready');
+    await phone.waitFor('quests.advert.remaining', { count: 6 });
+    await phone.page.evaluate(() => document.querySelector('video')?.pause());
+    await phone.waitFor('quests.advert.keepWatching');
+  },
 };

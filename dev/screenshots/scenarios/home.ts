@@ -58,4 +58,11 @@ export const scenarios: Scenarios = {
     await phone.launch({ member: town.member, device: { pedometerPermission: 'blocked' } });
     await phone.scrollToEnd();
   },
+  async 'slow-launch'(phone, town) {
+    await phone.launch({ member: town.member });
+    // The reload of the saved user is never answered.
+    await phone.page.route(/accounts:lookup/, () => {});
+    await phone.page.reload();
+    await phone.waitFor('common.tryAgainLater');
+  },
 };
