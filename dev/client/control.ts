@@ -1,9 +1,5 @@
-import {
-  createInitialState,
-  standInStateSchema,
-  type StandInState,
-} from '../functions/standInState';
-import { addresses, PROJECT_ID } from './addresses';
+import { standInStateSchema, type StandInState } from '../functions/standInState';
+import { addresses } from './addresses';
 import { signInWithPassword, type Login, type PasswordSignIn } from './auth';
 import { requestJson } from './http';
 
@@ -50,11 +46,5 @@ export async function registerOperator(
 
 /** Deletes every document and account, and resets the stand-ins. */
 export async function resetServer(): Promise<void> {
-  const projectPath = `emulator/v1/projects/${PROJECT_ID}`;
-  const request = { method: 'DELETE' };
-  await Promise.all([
-    requestJson(`${addresses.firestore}/${projectPath}/databases/(default)/documents`, request),
-    requestJson(`${addresses.auth}/${projectPath}/accounts`, request),
-    updateStandInState(createInitialState()),
-  ]);
+  await callControl('POST', '/reset', {});
 }

@@ -39,8 +39,9 @@ let closeRunningApp: (() => Promise<void>) | undefined;
 async function waitForIdle() {
   let hadRequests;
   do {
-    // A response takes a few turns of the event loop to render and to cause the next request.
-    for (let turn = 0; turn < 3; turn += 1) await new Promise((resolve) => setTimeout(resolve));
+    // A response takes three turns of the event loop to render and to cause the next request.
+    // The others are a margin.
+    for (let turn = 0; turn < 6; turn += 1) await new Promise((resolve) => setTimeout(resolve));
     hadRequests = await waitForRequests();
   } while (hadRequests);
 }
