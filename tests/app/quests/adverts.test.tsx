@@ -3,12 +3,12 @@ import { Platform } from 'react-native';
 
 import { advanceClock, setClock } from '@dev/client/control';
 
-import { earnAdvertKey, finishAdvert, openQuests, startAdvert } from '../support/app/questActions';
-import { pressButton } from '../support/app/screenActions';
-import { createMember } from '../support/builders/members';
-import { createAdvert, QUEST_NOON, watchAdverts } from '../support/builders/quests';
-import { callAsTown } from '../support/builders/town';
-import { network } from '../support/renderApp';
+import { earnAdvertKey, finishAdvert, openQuests, startAdvert } from '../../support/app/questActions';
+import { pressButton } from '../../support/app/screenActions';
+import { createMember } from '../../support/builders/members';
+import { createAdvert, QUEST_NOON, watchAdverts } from '../../support/builders/quests';
+import { callAsTown } from '../../support/builders/town';
+import { network } from '../../support/renderApp';
 
 let member;
 let advert;
