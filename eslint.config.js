@@ -72,7 +72,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.config.js', 'dev/createMetroConfig.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
