@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getButton } from '../support/app/screenActions';
 import { createMember } from '../support/builders/members';
@@ -19,7 +20,7 @@ async function openMap(shops) {
 }
 
 function getKeywordField() {
-  return screen.getByLabelText('Search by name or address');
+  return screen.getByLabelText('Name or address');
 }
 
 function getListedNames() {
@@ -58,6 +59,15 @@ describe('the keyword', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Show all shops' }));
 
     expect(await screen.findByText('Sakura Sweets')).toBeOnTheScreen();
+  });
+
+  it('announces the number of matches to screen readers', async () => {
+    await openShops([{ name: 'Sakura Sweets' }, { name: 'Hill Books' }]);
+
+    fireEvent.changeText(getKeywordField(), 'sakura');
+
+    await screen.findByText('1 shop');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 shop');
   });
 });
 
@@ -160,7 +170,7 @@ describe('the detail screen', () => {
   it('leads to the scanner', async () => {
     const phone = await openDetail((await createShop()).id);
 
-    fireEvent.press(getButton("Scan the shop's code"));
+    fireEvent.press(getButton('Scan to pay'));
 
     expect(phone.getRouteName()).toBe('Pay');
   });

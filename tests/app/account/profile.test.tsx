@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { formatDigitGroups } from '@/utils/formatNumber';
 import { signInWithPassword } from '@dev/client/auth';
@@ -221,4 +222,27 @@ describe('deleting the account', () => {
 
     expect(await screen.findByText(/^This account is suspended/)).toBeOnTheScreen();
   });
+
+  it('announces the deletion to screen readers', async () => {
+    const phone = await submitPassword(await createMember());
+
+    await pressDialogButton(phone, 'Delete my account');
+
+    await screen.findByText('Your account has been deleted');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Your account has been deleted',
+    );
+  });
+
+  if (Platform.OS === 'android') {
+    it('signs out on the back button after the deletion', async () => {
+      const phone = await submitPassword(await createMember());
+      await pressDialogButton(phone, 'Delete my account');
+      await screen.findByText('Your account has been deleted');
+
+      await phone.pressBack();
+
+      expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    });
+  }
 });

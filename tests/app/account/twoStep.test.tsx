@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import Encoding from 'encoding-japanese';
+import { AccessibilityInfo } from 'react-native';
 
 import { advanceClock, setClock, updateStandInState } from '@dev/client/control';
 import { getLatestSmsCode } from '@dev/client/sms';
@@ -106,10 +107,18 @@ describe('the sign-in code', () => {
     expect(getButton('Send a new code')).toBeEnabled();
   });
 
+  it('announces to screen readers that it was sent', async () => {
+    await openCodeScreen(member);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'The code has been sent',
+    );
+  });
+
   it('cannot be resent during the countdown', async () => {
     await openCodeScreen(member);
 
-    expect(getButton(/^New code in \d+ s$/)).toBeDisabled();
+    expect(getButton(/^Resend in \d+s$/)).toBeDisabled();
   });
 
   it('can be resent when the countdown ends', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getButton, pressButton } from '../../support/app/screenActions';
 import { createMember } from '../../support/builders/members';
@@ -96,6 +97,15 @@ describe('the list', () => {
 
     await waitFor(() => expect(getNoticesTab()).not.toHaveAccessibilityValue({ text: /unread/ }));
     expect(getUnreadButtons()).toEqual([]);
+  });
+
+  it('confirms that everything is marked as read', async () => {
+    await createNotices(1);
+    const phone = await openNotices();
+
+    await pressButton(phone, 'Mark all read');
+
+    expect(await screen.findByText('All notices are marked as read')).toBeOnTheScreen();
   });
 
   it('filters by sender', async () => {
@@ -220,5 +230,14 @@ describe("a shop's page", () => {
     await pressButton(phone, 'Retry');
 
     expect(await screen.findByText('Notice 4')).toBeOnTheScreen();
+  });
+
+  it('announces to screen readers that its notices could not be loaded', async () => {
+    network.respondWithStatus('listNotices', 503);
+
+    await openRoute('ShopDetail', { shopId: shop.id });
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Try again later');
   });
 });
