@@ -7,7 +7,6 @@ import { Refusal } from '../core/refusal';
 import type { DocumentRefs } from '../database/readDocuments';
 import { runLedgerOperation, type LedgerScope } from '../ledger/ledger';
 import type { LedgerRow } from '../ledger/rows';
-import { ISSUE_ROW_TYPES } from '../reports/rowQueries';
 import { auditAndNotifyRow } from './auditAndNotifyRow';
 import {
   operatorRowSchema,
@@ -17,6 +16,9 @@ import {
 } from './operatorRow';
 import { readRemainingPoints } from './remainingPoints';
 import { getShopCreditDayRef } from './shopCreditDays';
+
+/** The types of the rows that create points. */
+const ISSUE_ROW_TYPES = ['purchase_earn', 'event_earn', 'survey', 'lottery_win'] as const;
 
 export const adjustmentResultSchema = z.object({
   deductedPoints: z.int().describe('The points that were taken from the wallet'),

@@ -3,9 +3,6 @@ import { AggregateField, type Query, type Transaction } from 'firebase-admin/fir
 import type { LedgerRow } from '../ledger/rows';
 import type { Period } from './period';
 
-/** The types of the rows that create points. */
-export const ISSUE_ROW_TYPES = ['purchase_earn', 'event_earn', 'survey', 'lottery_win'] as const;
-
 export type RowQuery = Query<LedgerRow, LedgerRow>;
 
 export type RowSum = { rowCount: number; amount: number };
