@@ -9,6 +9,9 @@ import type { Variant } from './variants';
 
 const ACTION_TIMEOUT_MS = 20_000;
 
+/** expo-video's web player leaves these unhandled when an advert pauses while loading, or fails. */
+const WEB_VIDEO_REJECTION = /^The play\(\) request was interrupted|no supported source/;
+
 export type Scenario = { area: string; name: string; run: Scenarios[string] };
 type Environment = { browser: Browser; appUrl: string; town: DemoTown };
 export type Screenshot = { variant: Variant; imagePath: string };
@@ -28,8 +31,7 @@ export async function runScenario(
   const page = await browser.newPage({ locale, colorScheme, viewport, deviceScaleFactor: 2 });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', ({ message }) => {
-    // expo-video's web player leaves this rejection unhandled when an advert pauses while loading.
-    if (message.startsWith('The play() request was interrupted')) return;
+    if (WEB_VIDEO_REJECTION.test(message)) return;
     result.errors.push(`Uncaught in the page: ${message}`);
   });
 

@@ -64,7 +64,13 @@ export default function AdvertPlayer({ advert, onEnd, onError }: AdvertPlayerPro
     <>
       <View style={styles.countdown}>
         <ArtworkTile name="key" size={32} />
-        <AppText variant="bodyBold" color="white" isTabular style={styles.countdownText}>
+        <AppText
+          variant="bodyBold"
+          color="white"
+          isTabular
+          maxFontSizeMultiplier={1.4}
+          style={styles.countdownText}
+        >
           {t('quests.advert.remaining', { count: remainingSeconds })}
         </AppText>
       </View>
