@@ -224,7 +224,7 @@ describe('deleting the account', () => {
   });
 
   it('announces the deletion to screen readers', async () => {
-    const phone = await submitPassword(await createMember());
+    const phone = await submitDeletionPassword(await createMember());
 
     await pressDialogButton(phone, 'Delete my account');
 
@@ -236,7 +236,7 @@ describe('deleting the account', () => {
 
   if (Platform.OS === 'android') {
     it('signs out on the back button after the deletion', async () => {
-      const phone = await submitPassword(await createMember());
+      const phone = await submitDeletionPassword(await createMember());
       await pressDialogButton(phone, 'Delete my account');
       await screen.findByText('Your account has been deleted');
 
