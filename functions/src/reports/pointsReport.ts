@@ -6,6 +6,7 @@ import * as z from 'zod';
 import { defineAdminRoute, type AdminRoute, type RawResponse } from '../admin/adminRoute';
 import { firestore } from '../database/firestore';
 import { ledgerRows } from '../ledger/rows';
+import { settingsRef } from '../town/settings';
 import { createCsvResponse, formatSchema } from './csv';
 import { periodSchema, type Period } from './period';
 import { filterByPeriod, sumRows, type RowQuery } from './rowQueries';
@@ -39,11 +40,8 @@ function addTotal<Key extends string>(sums: Record<Key, number>): Record<Key | '
   return { ...sums, total: Object.values<number>(sums).reduce((sum, value) => sum + value) };
 }
 
-/**
- * All sums come from one snapshot, so they add up while members keep paying. Each can cover the
- * whole ledger, so they run one at a time.
- */
-async function readPointsReport(period: Period, transaction: Transaction): Promise<PointsReport> {
+/** Each sum can cover the whole ledger, so they run one at a time. */
+async function sumPoints(period: Period, transaction: Transaction): Promise<PointsReport> {
   const sumAmounts = async (query: RowQuery) =>
     Math.abs((await sumRows(query, transaction)).amount);
   const pointRows = ledgerRows.where('currency', '==', 'points');
@@ -69,6 +67,19 @@ async function readPointsReport(period: Period, transaction: Transaction): Promi
     forfeitedPoints: await sumAmounts(adjustments.where('actorType', '==', 'member')),
     outstandingPoints: await sumAmounts(pointRows.where('localDate', '<=', period.to)),
   };
+}
+
+/**
+ * All sums come from one snapshot, so they add up while members keep paying. An open transaction
+ * expires within minutes, while Firestore serves a `readTime` for an hour.
+ */
+async function readPointsReport(period: Period): Promise<PointsReport> {
+  // Any read tells the time on Firestore's own clock.
+  const { readTime } = await settingsRef.get();
+  return firestore.runTransaction((transaction) => sumPoints(period, transaction), {
+    readOnly: true,
+    readTime,
+  });
 }
 
 /** Debits are negative, so that the lines above the last one add up to it. */
@@ -106,10 +117,7 @@ export const pointsReportRoute: AdminRoute = defineAdminRoute({
   query: periodSchema.safeExtend({ format: formatSchema }),
   response: pointsReportSchema,
   async handle({ query, locale }) {
-    const report = await firestore.runTransaction(
-      (transaction) => readPointsReport(query, transaction),
-      { readOnly: true },
-    );
+    const report = await readPointsReport(query);
     return query.format === 'csv' ? createPointsCsv(report, locale) : report;
   },
 });
