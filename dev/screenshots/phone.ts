@@ -81,11 +81,13 @@ export async function createPhone(page: Page, options: PhoneOptions): Promise<Ph
     t,
     async launch({ member, device } = {}) {
       const launchOptions: LaunchOptions = { device, textScale, customToken: member?.customToken };
-      await page.addInitScript(([key, value]) => sessionStorage.setItem(key, value), [
-        LAUNCH_OPTIONS_KEY,
-        JSON.stringify(launchOptions),
-      ] as const);
+      const initScript = await page.addInitScript(
+        ([key, value]) => sessionStorage.setItem(key, value),
+        [LAUNCH_OPTIONS_KEY, JSON.stringify(launchOptions)] as const,
+      );
       await page.goto(appUrl);
+      // Otherwise a reload would sign in with `customToken` again.
+      await initScript.dispose();
       await page.waitForFunction(() => window.previewPhone?.isNavigationReady());
       await waitUntilIdle();
     },

@@ -55,7 +55,13 @@ export default function DeletionDialog({ wallet, onCancel }: DeletionDialogProps
       onConfirm={() => deletion.mutate({})}
       onCancel={onCancel}
     >
-      {deletion.error && <Banner tone="danger" message={getErrorMessage(deletion.error)} />}
+      {deletion.error && (
+        <Banner
+          tone="danger"
+          message={getErrorMessage(deletion.error)}
+          maxFontSizeMultiplier={1.5}
+        />
+      )}
     </ConfirmDialog>
   );
 }

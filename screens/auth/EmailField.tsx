@@ -23,6 +23,7 @@ export default function EmailField<Values extends FieldValues>(
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete="email"
+      maxFontSizeMultiplier={1.4}
       // iOS pairs a saved password only with a field of this type.
       textContentType="username"
       submitBehavior={props.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}

@@ -36,9 +36,9 @@ export default function ExchangeConfirmDialog({
       confirmLabel={t(`${scope}.confirm`, { points: formatPoints(item.pricePoints) })}
       {...dialogProps}
     >
-      <Banner tone="warning" message={t('exchange.noReturn')} />
+      <Banner tone="warning" message={t('exchange.noReturn')} maxFontSizeMultiplier={1.5} />
       <View>
-        <AppText variant="heading" align="center">
+        <AppText variant="heading" align="center" maxFontSizeMultiplier={1.5}>
           {item.name}
         </AppText>
         <PointsAmount points={item.pricePoints} color="primary" align="center" />

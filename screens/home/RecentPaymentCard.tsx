@@ -9,7 +9,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme';
-import { formatPoints } from '@/utils/formatNumber';
+import { formatPoints, preventLineBreaks } from '@/utils/formatNumber';
 import { RECENT_PAYMENT_WINDOW_MS, type Receipt } from '@contract/payments';
 
 type RecentPaymentCardProps = { receipt: Receipt };
@@ -31,7 +31,7 @@ export default function RecentPaymentCard({
         title={t('home.recentPayment.title')}
         subtitle={t('home.recentPayment.summary', {
           shopName: receipt.shopName,
-          points: formatPoints(receipt.amount),
+          points: preventLineBreaks(formatPoints(receipt.amount)),
         })}
         onPress={() => navigation.navigate('PaymentComplete', { receipt })}
       />

@@ -10,13 +10,11 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { radii, spacing } from '@/theme';
-import { formatDigitGroups } from '@/utils/formatNumber';
+import { formatDigitGroups, preventLineBreaks } from '@/utils/formatNumber';
 
 type ProfileCardProps = { onPress: () => void };
 
 /** Leads to the profile even while the member's details are not loaded. */
-const NO_BREAK_SPACE = '\u00A0';
-
 export default function ProfileCard({ onPress }: ProfileCardProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
@@ -42,7 +40,7 @@ export default function ProfileCard({ onPress }: ProfileCardProps): ReactElement
               </AppText>
               <AppText variant="secondary" color="white" isTabular>
                 {t('menu.memberNumber', {
-                  number: formatDigitGroups(member.memberNumber).replaceAll(' ', NO_BREAK_SPACE),
+                  number: preventLineBreaks(formatDigitGroups(member.memberNumber)),
                 })}
               </AppText>
             </>

@@ -45,7 +45,10 @@ export default function ShopNoticesCard({ shopId }: ShopNoticesCardProps): React
       ))}
       {query.isError && (
         <View style={styles.state}>
-          <AppText color="textSecondary">{getErrorMessage(query.error)}</AppText>
+          <View>
+            <AppText variant="bodyBold">{t('common.loadFailed')}</AppText>
+            <AppText color="textSecondary">{getErrorMessage(query.error)}</AppText>
+          </View>
           <Button
             label={t('common.retry')}
             icon="refresh"

@@ -23,6 +23,7 @@ export default function AmountCard({
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const isEmpty = amount === 0;
+  const maxBalanceFontScale = isShortScreen ? 1.15 : 1.5;
   // A screen reader's focus stays on the keypad, so each new amount is announced.
   useAnnouncement(error ?? (isEmpty ? undefined : formatPoints(amount)));
 
@@ -51,13 +52,19 @@ export default function AmountCard({
       </View>
       <Divider />
       <View style={styles.balanceRow}>
-        <AppText isTabular maxFontSizeMultiplier={1.5}>
+        <AppText isTabular maxFontSizeMultiplier={maxBalanceFontScale}>
           {t('pay.balance')}{' '}
-          <AppText variant="bodyBold" maxFontSizeMultiplier={1.5}>
+          <AppText variant="bodyBold" maxFontSizeMultiplier={maxBalanceFontScale}>
             {formatPoints(balance)}
           </AppText>
         </AppText>
-        {balance > 0 && <Chip label={t('pay.amount.useAll')} onPress={onUseAll} />}
+        {balance > 0 && (
+          <Chip
+            maxFontSizeMultiplier={maxBalanceFontScale}
+            label={t('pay.amount.useAll')}
+            onPress={onUseAll}
+          />
+        )}
       </View>
     </Card>
   );

@@ -61,6 +61,13 @@ export default function ShopMap({ shops }: ShopMapProps): ReactElement {
     onPress: () => handleClusterPress(cluster),
   });
 
+  const selectShop = (shop: Shop) => {
+    setSelectedShops([shop]);
+    // Centres the pin in the upper half of the map, because its card can cover the lower half.
+    const lat = shop.lat - visibleRegion.latDelta / 4;
+    setTarget({ region: { ...visibleRegion, lat, lng: shop.lng }, moveId: target.moveId + 1 });
+  };
+
   const createShopMarker = (shop: Shop): MapMarker => {
     const isSelected = selectedShops.includes(shop);
     return {
@@ -69,7 +76,7 @@ export default function ShopMap({ shops }: ShopMapProps): ReactElement {
       lng: shop.lng,
       accessibilityLabel: shop.name,
       icon: <ShopPin genre={shop.genre} isSelected={isSelected} />,
-      onPress: () => setSelectedShops(isSelected ? [] : [shop]),
+      onPress: () => (isSelected ? setSelectedShops([]) : selectShop(shop)),
     };
   };
 

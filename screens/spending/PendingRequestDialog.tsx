@@ -69,10 +69,13 @@ export default function PendingRequestDialog(): ReactElement | null {
     <Dialog isVisible title={t('pay.pending.title')} actions={actions} onDismiss={handleDismiss}>
       <Banner
         isAnnounced
+        maxFontSizeMultiplier={1.3}
         tone="warning"
         message={t(`pay.pending.warnings.${pendingRequest.name}`)}
       />
-      <AppText align="center">{t('common.tryAgainLater')}</AppText>
+      <AppText align="center" maxFontSizeMultiplier={1.3}>
+        {t('common.tryAgainLater')}
+      </AppText>
     </Dialog>
   );
 }

@@ -49,7 +49,10 @@ export default function SurveyForm({ survey }: SurveyFormProps): ReactElement {
     AccessibilityInfo.announceForAccessibility(
       getRefusalMessage('answer_invalid', locale, { questionNumber: firstInvalidIndex + 1 }),
     );
-    const offset = questionOffsets.current[firstInvalidIndex] ?? 0;
+    scrollToOffset(questionOffsets.current[firstInvalidIndex] ?? 0);
+  }
+
+  function scrollToOffset(offset: number): void {
     scrollViewRef.current?.scrollTo({ y: offset - spacing.md, animated: !isMotionReduced });
   }
 
@@ -73,7 +76,13 @@ export default function SurveyForm({ survey }: SurveyFormProps): ReactElement {
   const submitSection = (
     <>
       {error && (
-        <Banner tone="danger" title={t('surveys.submitFailed')} message={getErrorMessage(error)} />
+        <View onLayout={({ nativeEvent }) => scrollToOffset(nativeEvent.layout.y)}>
+          <Banner
+            tone="danger"
+            title={t('surveys.submitFailed')}
+            message={getErrorMessage(error)}
+          />
+        </View>
       )}
       <AppText variant="secondary" color="textSecondary" align="center">
         {t('surveys.finalNote')}

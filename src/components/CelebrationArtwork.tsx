@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useHasRoomForArtwork } from '@/hooks/useHasRoomForArtwork';
 import { useSpringInStyle } from '@/hooks/useSpringInStyle';
 
 import type { ArtworkName } from './Artwork';
@@ -12,8 +13,10 @@ import { outline, palette } from './drawings/palette';
 type CelebrationArtworkProps = { name: ArtworkName };
 
 /** Artwork that springs in among confetti. */
-export default function CelebrationArtwork({ name }: CelebrationArtworkProps): ReactElement {
+export default function CelebrationArtwork({ name }: CelebrationArtworkProps): ReactElement | null {
   const scaleStyle = useSpringInStyle();
+  const hasRoomForArtwork = useHasRoomForArtwork();
+  if (!hasRoomForArtwork) return null;
 
   return (
     <Animated.View aria-hidden style={[styles.frame, scaleStyle]}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/theme';
 
-import AppText from './AppText';
+import AppText, { MAX_FONT_SCALE } from './AppText';
 import Icon, { type IconName } from './Icon';
 import SpringPressable from './SpringPressable';
 
@@ -12,6 +12,7 @@ type ChipProps = {
   label: string;
   isSelected?: boolean;
   trailingIcon?: IconName;
+  maxFontSizeMultiplier?: number;
   onPress: () => void;
 };
 
@@ -19,6 +20,7 @@ export default function Chip({
   label,
   isSelected = false,
   trailingIcon,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   onPress,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
@@ -33,7 +35,11 @@ export default function Chip({
       style={styles.touchTarget}
     >
       <View style={[styles.chip, { backgroundColor, borderColor: colors.primary }]}>
-        <AppText variant="bodyBold" color={labelColor}>
+        <AppText
+          variant="bodyBold"
+          color={labelColor}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={labelColor} />}

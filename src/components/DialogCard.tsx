@@ -53,7 +53,11 @@ export default function DialogCard({
           <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
-          {message !== undefined && <AppText align="center">{message}</AppText>}
+          {message !== undefined && (
+            <AppText align="center" maxFontSizeMultiplier={1.5}>
+              {message}
+            </AppText>
+          )}
           {children}
         </ScrollView>
         {actions ? <View style={styles.actions}>{actions}</View> : null}

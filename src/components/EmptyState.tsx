@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useHasRoomForArtwork } from '@/hooks/useHasRoomForArtwork';
 import { radii, spacing } from '@/theme';
 
 import AppText from './AppText';
@@ -30,13 +29,12 @@ export default function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
-  const isShortScreen = useIsShortScreen();
+  const hasRoomForArtwork = useHasRoomForArtwork();
   useAnnouncement(isAnnounced ? title : undefined);
 
   return (
     <View style={styles.state}>
-      {!(isLargeText && isShortScreen) && (
+      {hasRoomForArtwork && (
         <ArtworkTile
           name={artwork}
           size={Math.min(height * 0.15, MAX_ARTWORK_SIZE)}

@@ -87,7 +87,7 @@ export default function QueryList<Item>({
 
   const listFooter = query.hasNextPage ? (
     <View style={styles.footer}>
-      {query.isFetchNextPageError && (
+      {query.isFetchNextPageError && !query.isFetching && (
         <Banner tone="danger" message={getErrorMessage(query.error)} />
       )}
       {query.isFetching ? (

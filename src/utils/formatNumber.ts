@@ -20,3 +20,8 @@ export function formatPoints(points: number): string {
 export function formatDigitGroups(digits: string): string {
   return digits.replace(/(.{4})(?=.)/g, '$1 ');
 }
+
+/** Keeps a number's digit groups and unit on one line. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import MapStandIn from '@dev/standIns/map/MapStandIn';
+
 import { getButton } from '../support/app/screenActions';
 import { createMember } from '../support/builders/members';
 import { createShop } from '../support/builders/town';
@@ -108,6 +110,14 @@ describe('the map', () => {
     fireEvent.press(screen.getByLabelText('East'));
 
     expect(getListedNames()).toEqual(['East']);
+  });
+
+  it('moves a tapped pin above its card', async () => {
+    await openMap([{ name: 'Sakura Sweets', lat: 36, lng: 138 }]);
+
+    fireEvent.press(screen.getByTestId('map-marker'));
+
+    expect(screen.UNSAFE_getByType(MapStandIn).props.targetRegion.lat).toBeLessThan(36);
   });
 
   it('closes the card on a second tap of its pin', async () => {

@@ -31,7 +31,7 @@ export const scenarios: Scenarios = {
     await phone.tapText('朝市');
     await phone.page.locator('textarea').fill('雨の日にも歩きやすいと助かります。');
     await phone.showKeyboard();
-    await phone.scrollToEnd();
+    await phone.page.locator('textarea').scrollIntoViewIfNeeded();
     await phone.capture('keyboard');
     await phone.hideKeyboard();
     phone.hang('submitSurvey');
@@ -40,7 +40,6 @@ export const scenarios: Scenarios = {
     await phone.abortHungRequests();
     phone.fail('submitSurvey');
     await phone.tap('surveys.submit');
-    await phone.scrollToEnd();
     await phone.capture('failed');
     // Answers in place of the server, so that the demo member's balance stays as it is.
     phone.respond('submitSurvey', { rewardPoints: 10, wallet: { points: 510, keys: 0 } });

@@ -78,8 +78,15 @@ export default function CheckInDialog({ checkIn }: CheckInDialogProps): ReactEle
           onDismiss={clearResult}
         >
           <KeyReward size={104} />
-          <AppText align="center">{t('quests.checkIn.completed', { name: spot.name })}</AppText>
-          <AppText variant="secondary" color="textSecondary" align="center">
+          <AppText maxFontSizeMultiplier={1.5} align="center">
+            {t('quests.checkIn.completed', { name: spot.name })}
+          </AppText>
+          <AppText
+            maxFontSizeMultiplier={1.5}
+            variant="secondary"
+            color="textSecondary"
+            align="center"
+          >
             {t('quests.reward.keyCount', { count: outcome.keyCount })}
           </AppText>
         </Dialog>
