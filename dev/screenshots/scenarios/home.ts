@@ -60,6 +60,10 @@ export const scenarios: Scenarios = {
   },
   async 'slow-launch'(phone, town) {
     await phone.launch({ member: town.member });
+    // Firebase Auth gives up after 5 seconds in a browser that has no network.
+    await phone.page.addInitScript(() =>
+      Object.defineProperty(navigator, 'onLine', { value: true }),
+    );
     // The reload of the saved user is never answered.
     await phone.page.route(/accounts:lookup/, () => {});
     await phone.page.reload();
