@@ -3,7 +3,12 @@ import { Platform } from 'react-native';
 
 import { advanceClock, setClock } from '@dev/client/control';
 
-import { earnAdvertKey, finishAdvert, openQuests, startAdvert } from '../../support/app/questActions';
+import {
+  earnAdvertKey,
+  finishAdvert,
+  openQuests,
+  startAdvert,
+} from '../../support/app/questActions';
 import { pressButton } from '../../support/app/screenActions';
 import { createMember } from '../../support/builders/members';
 import { createAdvert, QUEST_NOON, watchAdverts } from '../../support/builders/quests';
