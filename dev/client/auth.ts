@@ -19,8 +19,13 @@ async function submitLogin(method: string, { email, password }: Login): Promise<
   return { email, password, idToken, uid: localId };
 }
 
-export function signUp(login: Login): Promise<PasswordSignIn> {
-  return submitLogin('signUp', login);
+/**
+ * Signs in again, because the Auth emulator reads its clock twice in a sign-up. If a second begins
+ * in between, the sign-up's own token counts as revoked.
+ */
+export async function signUp(login: Login): Promise<PasswordSignIn> {
+  await submitLogin('signUp', login);
+  return signInWithPassword(login);
 }
 
 export function signInWithPassword(login: Login): Promise<PasswordSignIn> {
