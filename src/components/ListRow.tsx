@@ -11,12 +11,13 @@ type ListRowProps = RowContentProps & {
 };
 
 export default function ListRow({ onPress, ...content }: ListRowProps): ReactElement {
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible>
         <RowContent {...content} />
       </View>
     );
+  }
 
   return (
     <SpringPressable
